@@ -1,0 +1,2 @@
+/** @type {import('../features.js').Feature} */
+export const dashboard = {};

@@ -1,0 +1,4 @@
+import { defineModels } from './models.js';
+
+/** @type {import('../features.js').Feature} */
+export const members = { defineModels };

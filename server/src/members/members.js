@@ -1,0 +1,40 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { signedOut } from '../errors.js';
+import { contactOf, takeContactSuspension } from './contact.js';
+import { presentMe } from './presenter.js';
+
+export async function readMe(ctx, memberId, transaction) {
+  const member = await ctx.models.Member.scope('withProfile').findByPk(memberId, { transaction });
+  if (!member) throw signedOut();
+  return presentMe(ctx, member);
+}
+
+const randomHandle = (digits) => `Guest-${randomInt(10 ** (digits - 1), 10 ** digits)}`;
+
+/**
+ * The one account of a contact, made with everything hidden if there is none.
+ * @param {{ email: string } | { phone: string }} contact
+ * @returns {Promise<{ memberId: string, isNew: boolean }>}
+ */
+export async function findOrCreateMember(ctx, contact, transaction) {
+  const { Member } = ctx.models;
+  const { EARLY_USER_UNTIL } = ctx.settings;
+  const id = randomUUID();
+  const now = ctx.clock.now();
+  const leftSuspended = await takeContactSuspension(ctx, contactOf(contact), transaction);
+
+  // A handle that clashes gains a digit, so handles lengthen as the short ones run out.
+  for (let digits = 4; ; digits += 1) {
+    const member = await Member.findOne({ where: contact, attributes: ['id'], transaction });
+    if (member) return { memberId: member.id, isNew: member.id === id };
+    const newcomer = {
+      id,
+      ...contact,
+      handle: randomHandle(digits),
+      earlyUser: !EARLY_USER_UNTIL || now < EARLY_USER_UNTIL,
+      suspendedAt: leftSuspended ? now : null,
+      createdAt: now,
+    };
+    await Member.bulkCreate([newcomer], { ignoreDuplicates: true, transaction });
+  }
+}

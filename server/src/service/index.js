@@ -1,0 +1,5 @@
+import { forgetLapsedLimits } from '../http/limiter.js';
+import { routes } from './routes.js';
+
+/** @type {import('../features.js').Feature} */
+export const service = { routes, sweeps: { forgetLapsedLimits } };
