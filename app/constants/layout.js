@@ -1,0 +1,1 @@
+export const TAB_BAR = { height: 64, gap: 12 };

@@ -1,0 +1,18 @@
+import { useAlerts } from '../hooks/useAlerts';
+import { useChatUpdates } from '../hooks/useChatUpdates';
+import { useOrderResumption } from '../hooks/useOrderResumption';
+import { usePublishPresence } from '../hooks/usePublishPresence';
+import { useScanSync } from '../hooks/useScanSync';
+import { useTickets } from '../hooks/useTickets';
+
+/** What goes on whichever screen is open. It draws nothing. */
+export function BackgroundWork() {
+  usePublishPresence();
+  useChatUpdates();
+  useOrderResumption();
+  useScanSync();
+  useAlerts();
+  // Loaded now, so that they are on the phone before the signal goes.
+  useTickets();
+  return null;
+}

@@ -1,0 +1,45 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useTheme } from '../components/contexts/ThemeContext';
+import { withCrashBoundary } from '../components/CrashBoundary';
+
+/**
+ * One entry of an area's `screens.js`.
+ * @typedef {object} ScreenEntry
+ * @property {string} name
+ * @property {React.ComponentType} component
+ * @property {string} [path] The link that opens it, such as `e/:eventId`.
+ * @property {object} [options] The native stack's screen options.
+ */
+
+const Stack = createNativeStackNavigator();
+
+/**
+ * A native stack whose screens draw their own headers. Its children can navigate, but belong to no screen.
+ * Takes NavigationContainer's props too.
+ * @param {{ screens: ScreenEntry[] }} props
+ */
+export function ScreenStack({ screens, children, ...container }) {
+  const { colors, isNight } = useTheme();
+  const animation = useReducedMotion() ? 'none' : 'default';
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, dark: isNight, colors: { ...DefaultTheme.colors, background: colors.background } }),
+    [colors, isNight],
+  );
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }} {...container}>
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false, animation }} screenLayout={withCrashBoundary}>
+          {screens.map(({ name, component, options }) => (
+            <Stack.Screen key={name} name={name} component={component} options={options} />
+          ))}
+        </Stack.Navigator>
+        {children}
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}
