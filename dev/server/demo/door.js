@@ -1,0 +1,2 @@
+/** @type {import('./index.js').Seeder} */
+export async function seedDoor(_ctx, _town) {}

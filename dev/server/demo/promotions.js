@@ -1,0 +1,2 @@
+/** @type {import('./index.js').Seeder} */
+export async function seedPromotions(_ctx, _town) {}

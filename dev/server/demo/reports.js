@@ -1,0 +1,2 @@
+/** @type {import('./index.js').Seeder} */
+export async function seedReports(_ctx, _town) {}

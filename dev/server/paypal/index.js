@@ -1,0 +1,3 @@
+export async function startPayPal(_options) {
+  return { settings: {}, close: async () => {} };
+}

@@ -1,0 +1,29 @@
+import { test as base, expect } from '@playwright/test';
+import { startTestServer } from '../../support/server.js';
+import { APP_FOLDER } from './exportApp.js';
+import { openPhone } from './phone.js';
+
+export { expect };
+
+export const test = base.extend({
+  /** Each test has a server and a database of its own, so it may move the clock, and its map holds only its people. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  server: async ({}, provide) => {
+    const server = await startTestServer({ appFolder: APP_FOLDER });
+    await provide(server);
+    await server.close();
+  },
+
+  /** `openPhone(member, options)`. An error in any phone's console fails the test. */
+  openPhone: async ({ browser, server }, provide) => {
+    const phones = [];
+    await provide(async (member, options) => {
+      const phone = await openPhone(browser, server, member, options);
+      phones.push(phone);
+      return phone;
+    });
+    const errors = phones.flatMap((phone) => phone.errors);
+    await Promise.all(phones.map((phone) => phone.context().close()));
+    expect(errors).toEqual([]);
+  },
+});
