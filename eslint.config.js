@@ -51,5 +51,7 @@ export default [
       'no-restricted-globals': ['error', { name: '__DEV__', message: 'An entry point hands stand-ins in.' }],
     },
   },
+  // This rule is for code that Metro bundles.
+  { files: ['bench/**', 'dev/server/**', 'server/**', 'test/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   { files: ['**/__tests__/**', 'test/app/**'], languageOptions: { globals: globals.jest } },
 ];
