@@ -1,0 +1,46 @@
+import { Image } from 'expo-image';
+import { View } from 'react-native';
+import { corner, space } from '../constants/theme';
+import { describePromotion } from '../utils/describePromotion';
+import { Chip, Chips } from './Chip';
+import { useServices } from './contexts/ServicesContext';
+import { themedStyles } from './contexts/ThemeContext';
+import { PromotionTile } from './PromotionTile';
+import { Text } from './Text';
+
+/** All that a promotion shows, for its sheet and for the editor's preview. */
+export function PromotionCard({ promotion }) {
+  const styles = useStyles();
+  const { links } = useServices();
+  const { name, category, text, imageUrl, link } = promotion;
+
+  return (
+    <View style={styles.card}>
+      {Boolean(imageUrl) && (
+        <Image source={imageUrl} accessibilityLabel={`Picture of ${name}`} style={styles.picture} />
+      )}
+      <View style={styles.top}>
+        <PromotionTile category={category} />
+        <View style={styles.names}>
+          <Text variant="heading">{name}</Text>
+          <Text variant="caption" tone="faint">
+            Promoted · {describePromotion(promotion)}
+          </Text>
+        </View>
+      </View>
+      <Text tone="muted">{text}</Text>
+      {Boolean(link) && (
+        <Chips>
+          <Chip role="link" icon="globe-outline" label={new URL(link).hostname} onPress={() => links.open(link)} />
+        </Chips>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: { gap: space.md },
+  picture: { aspectRatio: 2.2, borderRadius: corner.md, backgroundColor: colors.well },
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  names: { flex: 1 },
+}));
