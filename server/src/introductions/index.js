@@ -1,2 +1,4 @@
+import { defineModels } from './models.js';
+
 /** @type {import('../features.js').Feature} */
-export const introductions = {};
+export const introductions = { defineModels };

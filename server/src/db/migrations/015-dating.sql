@@ -1,0 +1,35 @@
+create table dating_profiles (
+  id uuid primary key,
+  member_id uuid not null unique references members on delete cascade,
+  name text not null,
+  photo_ids uuid[] not null,
+  bio text not null,
+  birth_date date not null,
+  gender text not null,
+  interested_in text[] not null,
+  age_min smallint not null,
+  age_max smallint not null,
+  max_km smallint not null,
+  -- The centre of a 1 km cell, with the name that it was searched by, if any, and its time zone.
+  lat float8 not null,
+  lng float8 not null,
+  place_name text,
+  tz text not null,
+  spot cube generated always as (unit_vector(lat, lng)) stored,
+  paused boolean not null,
+  created_at timestamptz not null,
+  constraint adult_age_range check (18 <= age_min and age_min <= age_max)
+);
+create index on dating_profiles using gist (spot) where not paused;
+
+-- Two likes that face each other are a match. An unmatch marks both rows `parted`, for good.
+create table swipes (
+  from_id uuid references dating_profiles on delete cascade,
+  to_id uuid references dating_profiles on delete cascade,
+  liked boolean not null,
+  parted boolean not null default false,
+  at timestamptz not null,
+  primary key (from_id, to_id),
+  constraint not_oneself check (from_id <> to_id)
+);
+create index on swipes (to_id);
