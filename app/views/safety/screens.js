@@ -1,1 +1,3 @@
-export const safetyScreens = [];
+import { ReportScreen } from './ReportScreen';
+
+export const safetyScreens = [{ name: 'Report', component: ReportScreen }];
