@@ -1,24 +1,12 @@
-import { BottomSheetModal, BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, fixed, space } from '../constants/theme';
 import { useBackButton } from '../hooks/useBackButton';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { themedStyles } from './contexts/ThemeContext';
-
-function Backdrop() {
-  const { close } = useBottomSheet();
-  return (
-    <Pressable
-      role="button"
-      aria-label="Close"
-      onPress={() => close()}
-      style={[StyleSheet.absoluteFill, useStyles().backdrop]}
-    />
-  );
-}
 
 function Background({ style }) {
   return <View style={[style, useStyles().background]} />;
@@ -33,46 +21,48 @@ function Handle() {
  * is in front. `onClose` is the cue to unmount it.
  * @param {{ label: string, onClose: () => void, children: React.ReactNode }} props
  */
-export function Sheet(props) {
-  return useIsFocused() ? <OpenSheet {...props} /> : null;
-}
-
-function OpenSheet({ label, onClose, children }) {
+export function Sheet({ label, onClose, children }) {
   const styles = useStyles();
-  const sheet = useRef(null);
+  const inFront = useIsFocused();
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   // Growing by the keyboard's height lifts any field inside clear of it.
   const paddingBottom = bottom + useKeyboardHeight() + space.lg;
 
-  useEffect(() => sheet.current.present(), []);
-  useBackButton(true, () => sheet.current.dismiss());
+  useBackButton(inFront, onClose);
 
   return (
-    <BottomSheetModal
-      ref={sheet}
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      stackBehavior="push"
-      maxDynamicContentSize={height - top - space.xxl}
-      backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      handleComponent={Handle}
-      // Unmounting dismisses it too, and by then the ref is empty.
-      onDismiss={() => sheet.current && onClose()}
-    >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View role="dialog" aria-label={label} style={[styles.content, { paddingBottom }]}>
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+    <Portal>
+      <View
+        aria-hidden={!inFront}
+        accessibilityViewIsModal={inFront}
+        style={[StyleSheet.absoluteFill, !inFront && styles.aside]}
+      >
+        <Pressable role="button" aria-label="Close" onPress={() => onClose()} style={styles.backdrop} />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          maxDynamicContentSize={height - top - space.xxl}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View role="dialog" aria-label={label} style={[styles.content, { paddingBottom }]}>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </Portal>
   );
 }
 
 const useStyles = themedStyles(({ colors, floating }) => ({
-  backdrop: { backgroundColor: fixed.scrim, opacity: 0.35 },
+  aside: { transform: [{ translateX: '-200%' }] },
+  backdrop: { flex: 1, backgroundColor: fixed.scrim, opacity: 0.35 },
   background: { ...floating, borderTopLeftRadius: corner.xl, borderTopRightRadius: corner.xl },
   handle: {
     alignSelf: 'center',

@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
@@ -32,14 +32,14 @@ export function ScreenStack({ screens, children, ...container }) {
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }} {...container}>
-      <BottomSheetModalProvider>
+      <PortalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false, animation }} screenLayout={withCrashBoundary}>
           {screens.map(({ name, component, options }) => (
             <Stack.Screen key={name} name={name} component={component} options={options} />
           ))}
         </Stack.Navigator>
         {children}
-      </BottomSheetModalProvider>
+      </PortalProvider>
     </NavigationContainer>
   );
 }

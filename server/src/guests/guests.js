@@ -1,0 +1,3 @@
+export async function shareGuestList(_ctx, _aId, _bId) {
+  return false;
+}
