@@ -1,2 +1,4 @@
+import { releaseLapsedHolds } from './seats.js';
+
 /** @type {import('../features.js').Feature} */
-export const seats = {};
+export const seats = { sweeps: { releaseLapsedHolds } };

@@ -1,0 +1,25 @@
+import { rsvpSchema, ticketsQuery } from '@pinfolk/common/schemas/tickets';
+import { HOUR } from '@pinfolk/common/time';
+import { route } from '../http/route.js';
+import { cancelRsvp, rsvp } from './rsvp.js';
+import { listTickets, readTicket } from './tickets.js';
+
+// Each RSVP sends a confirmation, which may be an SMS that the operator pays for.
+const RSVPS = { name: 'rsvps', count: 120, per: HOUR };
+
+export const routes = [
+  route('POST /events/:id/rsvp', { limit: RSVPS, body: rsvpSchema }, (ctx, { memberId, params, body }) =>
+    rsvp(ctx, memberId, params.id, body),
+  ),
+
+  // A suspended member's tickets stay valid, so they can still be read.
+  route('GET /tickets', { whileSuspended: true, query: ticketsQuery }, (ctx, { memberId, query }) =>
+    listTickets(ctx, memberId, query),
+  ),
+
+  route('GET /tickets/:id', { whileSuspended: true }, (ctx, { memberId, params }) =>
+    readTicket(ctx, memberId, params.id),
+  ),
+
+  route('POST /tickets/:id/cancel', {}, (ctx, { memberId, params }) => cancelRsvp(ctx, memberId, params.id)),
+];
