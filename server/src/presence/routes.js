@@ -1,0 +1,20 @@
+import { position } from '@pinfolk/common/schemas/nearby';
+import { nearbyPeopleQuery } from '@pinfolk/common/schemas/presence';
+import { route } from '../http/route.js';
+import { listNearbyPeople } from './nearby.js';
+import { withdrawPresence } from './presence.js';
+import { publishPresence } from './publish.js';
+
+const publish = (ctx, { memberId, body }) => publishPresence(ctx, memberId, body);
+
+export const routes = [
+  route('PUT /presence', { body: position }, publish),
+
+  route('DELETE /presence', {}, (ctx, { memberId }) => withdrawPresence(ctx, memberId)),
+
+  route('GET /nearby/people', { query: nearbyPeopleQuery }, (ctx, { memberId, query }) =>
+    listNearbyPeople(ctx, memberId, query),
+  ),
+];
+
+export const socketEvents = { 'presence:update': { body: position, handle: publish } };
