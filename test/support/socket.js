@@ -1,5 +1,5 @@
 import { io } from 'socket.io-client';
-import { eventually } from './eventually.js';
+import { waitUntil } from './waitUntil.js';
 
 /** Opens a member's socket. It keeps what it hears, so a test can ask for an event after causing it. */
 export async function connectSocket(url, token, seen = []) {
@@ -21,7 +21,7 @@ export async function connectSocket(url, token, seen = []) {
 
     /** Takes the oldest unread event of this name that matches, waiting for one if need be. */
     async next(event, matches = () => true) {
-      const frame = await eventually(
+      const frame = await waitUntil(
         () => unread.find((heard) => heard.event === event && matches(heard.payload)),
         event,
       );
@@ -30,7 +30,7 @@ export async function connectSocket(url, token, seen = []) {
     },
 
     unread: (event) => unread.filter((heard) => heard.event === event).map((heard) => heard.payload),
-    closed: () => eventually(() => socket.disconnected, 'the socket to close'),
+    closed: () => waitUntil(() => socket.disconnected, 'the socket to close'),
     close: () => socket.close(),
   };
 }
