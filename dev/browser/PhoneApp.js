@@ -3,6 +3,7 @@ import { createSocketRealtime } from '@pinfolk/app/services/realtime';
 import { createLocalPushChannel } from '@pinfolk/dev-app/localPushChannel';
 import { apiUrl } from './addresses';
 import { alerts } from './services/alerts';
+import { cameraPermission } from './services/cameraPermission';
 import { DatePicker } from './services/DatePicker';
 import { links } from './services/links';
 import { location } from './services/location';
@@ -30,6 +31,7 @@ const services = {
   MapView,
   DatePicker,
   QrCamera,
+  cameraPermission,
 };
 
 /** The app, with stand-ins for what a browser lacks. */

@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { FAKE_CAMERA_ARGS } from './support/camera.js';
 import { launchOptions } from './support/chromium.js';
 
 export default defineConfig({
@@ -9,5 +10,5 @@ export default defineConfig({
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
-  use: { launchOptions: launchOptions() },
+  use: { launchOptions: launchOptions(FAKE_CAMERA_ARGS) },
 });

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createSocketRealtime } from '../realtime';
 import { alerts } from './alerts';
+import { cameraPermission } from './cameraPermission';
 import { DatePicker } from './DatePicker';
 import { links } from './links';
 import { location } from './location';
@@ -31,6 +32,7 @@ import { uploadPart } from './uploadPart';
  * @property {typeof MapView} MapView
  * @property {typeof DatePicker} DatePicker
  * @property {typeof QrCamera} QrCamera
+ * @property {import('./cameraPermission').CameraPermission} cameraPermission
  * @property {import('../pushChannel').CreatePushChannel} [createPushChannel]
  */
 
@@ -50,4 +52,5 @@ export const createDeviceServices = (apiUrl) => ({
   MapView,
   DatePicker,
   QrCamera,
+  cameraPermission,
 });
