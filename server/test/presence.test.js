@@ -4,9 +4,9 @@ import { moveBy, ROUGH_CELL_KM, snapToCell } from '@pinfolk/common/geo';
 import { HOUR, MINUTE } from '@pinfolk/common/time';
 import {
   DOWNTOWN,
-  emptyTown,
-  idsSeenBy,
-  peopleSeenBy,
+  createIsolatedPosition,
+  getNearbyIds,
+  getNearbyPeople,
   signUpNearby,
   signUpNeighbours,
 } from '../../test/support/presence.js';
@@ -23,13 +23,13 @@ const passWithoutSweeps = (ms) => server.ctx.clock.advance(ms / 1000);
 test('a position is stored and shown as its cell, whether it comes by HTTP or by socket', async (t) => {
   const { viewer, person, here } = await signUpNeighbours(server);
   const card = { id: person.id, handle: person.handle, distanceBand: 'under 1 km' };
-  assert.deepEqual(await peopleSeenBy(viewer), [{ ...card, ...snapToCell(here) }]);
+  assert.deepEqual(await getNearbyPeople(viewer), [{ ...card, ...snapToCell(here) }]);
 
   const socket = await person.connect();
   t.after(socket.close);
   const there = moveBy(here, 0.4, 0);
   assert.deepEqual(await socket.send('presence:update', there), {});
-  assert.deepEqual(await peopleSeenBy(viewer), [{ ...card, ...snapToCell(there) }]);
+  assert.deepEqual(await getNearbyPeople(viewer), [{ ...card, ...snapToCell(there) }]);
   assert.ok((await socket.send('presence:update', { lat: 91, lng: 0 })).error.fields.lat);
 });
 
@@ -38,16 +38,16 @@ test('a bad position or search names its field, and stores nothing', async () =>
   await assertInvalid(member.put('/presence', { lat: '41.8', lng: 0 }), 'lat');
   await assertInvalid(member.put('/presence', { lat: 0, lng: 181 }), 'lng');
   await assertInvalid(member.put('/presence'), 'lat');
-  await assertInvalid(peopleSeenBy(member, { radiusKm: 3 }), 'radiusKm');
-  await assertInvalid(peopleSeenBy(member, { hereFor: 'dating' }), 'hereFor');
+  await assertInvalid(getNearbyPeople(member, { radiusKm: 3 }), 'radiusKm');
+  await assertInvalid(getNearbyPeople(member, { hereFor: 'dating' }), 'hereFor');
   assert.equal(await storedPin(member), null);
 });
 
 test('a hidden member stores no position and sees nobody', async () => {
-  const here = emptyTown();
+  const here = createIsolatedPosition();
   const [visible, hidden] = [await signUpNearby(server, {}, here), await signUpNearby(server, { onMap: false }, here)];
   assert.equal(await storedPin(hidden), null);
-  assert.deepEqual([await idsSeenBy(visible), await idsSeenBy(hidden)], [[], []]);
+  assert.deepEqual([await getNearbyIds(visible), await getNearbyIds(hidden)], [[], []]);
 });
 
 for (const [cause, leave] of Object.entries({
@@ -58,7 +58,7 @@ for (const [cause, leave] of Object.entries({
   test(`${cause} erases the pin`, async () => {
     const { viewer, person } = await signUpNeighbours(server);
     await leave(person);
-    assert.deepEqual([await storedPin(person), await idsSeenBy(viewer)], [null, []]);
+    assert.deepEqual([await storedPin(person), await getNearbyIds(viewer)], [null, []]);
   });
 }
 
@@ -66,10 +66,10 @@ test('a pin lapses after 15 minutes with no sweep, and the sweep erases it', asy
   const { viewer, person, here } = await signUpNeighbours(server);
   await passWithoutSweeps(14 * MINUTE);
   await viewer.put('/presence', here);
-  assert.deepEqual(await idsSeenBy(viewer), [person.id]);
+  assert.deepEqual(await getNearbyIds(viewer), [person.id]);
 
   await passWithoutSweeps(MINUTE);
-  assert.deepEqual([await idsSeenBy(viewer), await idsSeenBy(person)], [[], []]);
+  assert.deepEqual([await getNearbyIds(viewer), await getNearbyIds(person)], [[], []]);
   await server.advance(0);
   assert.equal(await storedPin(person), null);
 });
@@ -81,14 +81,14 @@ test('timed links and timed visibility end on time, though the phone keeps sendi
     await passWithoutSweeps(ms - 2 * MINUTE);
     await Promise.all([viewer, person].map((member) => member.put('/presence', here)));
     await passWithoutSweeps(2 * MINUTE);
-    return (await peopleSeenBy(viewer)).map((seen) => 'links' in seen);
+    return (await getNearbyPeople(viewer)).map((seen) => 'links' in seen);
   }
 
   assert.deepEqual(await linksShownAfter(HOUR / 2), [true]);
   assert.deepEqual(await linksShownAfter(HOUR / 2), [false]);
   assert.deepEqual(await linksShownAfter(7 * HOUR), []);
   await person.put('/presence', here);
-  assert.deepEqual([await idsSeenBy(viewer), await idsSeenBy(person)], [[], []]);
+  assert.deepEqual([await getNearbyIds(viewer), await getNearbyIds(person)], [[], []]);
 });
 
 test('rough position coarsens the stored pin at once, and every position sent after it', async () => {

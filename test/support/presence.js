@@ -1,26 +1,29 @@
 export const DOWNTOWN = { lat: 41.8835, lng: -87.6285 };
 
-/** A new member who is visible, with a pin at `position`. */
+/** Signs up a visible member and publishes their presence at `position`. */
 export async function signUpNearby(server, profile, position = DOWNTOWN) {
   const member = await server.signUp({ onMap: true, ...profile });
   await member.put('/presence', position);
   return member;
 }
 
-/** The people on a member's map. */
-export const peopleSeenBy = async (member, query) =>
+/** Returns the items of `GET /nearby/people` for `member`. */
+export const getNearbyPeople = async (member, query) =>
   (await member.get(`/nearby/people?${new URLSearchParams(query)}`)).items;
 
-export const idsSeenBy = async (member, query) => (await peopleSeenBy(member, query)).map(({ id }) => id);
+export const getNearbyIds = async (member, query) => (await getNearbyPeople(member, query)).map(({ id }) => id);
 
-let townsTaken = 0;
+let isolatedPositionCount = 0;
 
-/** A position far from every other that this gives, for tests that share a server. */
-export const emptyTown = () => ({ lat: 12.345678, lng: 0.654321 + (townsTaken += 1) });
+/** Returns a position over 100 km from every earlier result, so that tests can share a server. */
+export function createIsolatedPosition() {
+  isolatedPositionCount += 1;
+  return { lat: 12.345678, lng: 0.654321 + isolatedPositionCount };
+}
 
-/** A viewer, and a person with this profile, in one cell with nobody else around. */
+/** Signs up a `viewer`, and a `person` with `profile`, both at the isolated position `here`. */
 export async function signUpNeighbours(server, profile) {
-  const here = emptyTown();
+  const here = createIsolatedPosition();
   const [viewer, person] = await Promise.all([signUpNearby(server, {}, here), signUpNearby(server, profile, here)]);
   return { viewer, person, here };
 }

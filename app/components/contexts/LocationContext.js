@@ -72,4 +72,4 @@ export function LocationProvider({ children }) {
 }
 
 /** @returns {Whereabouts} */
-export const useWhereabouts = () => use(LocationContext);
+export const useLocation = () => use(LocationContext);
