@@ -1,22 +1,40 @@
+import { readFileSync } from 'node:fs';
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import prettier from 'eslint-config-prettier';
 import globals from 'globals';
 
-/** No file in `target` may import from `from`. */
-const barred = (target, from, message) => ({ target, from, message });
-
-// Lowest first. Each may import from those before it.
+// Lowest first. A layer may import only from the layers before it.
 const APP_LAYERS = [['constants'], ['services', 'utils'], ['components', 'hooks'], ['views'], ['navigation']];
 
-const oneWay = (root, layers) =>
-  layers.slice(0, -1).map((folders, index) =>
-    barred(
-      folders.map((folder) => `${root}/${folder}`),
-      layers.slice(index + 1).flatMap((later) => later.map((folder) => `${root}/${folder}`)),
-      'Imports run one way: see docs/architecture.md.',
-    ),
-  );
+/** Returns one layer for each entry of the `features` array. Importing the module would load the whole server. */
+function readServerLayers() {
+  const source = readFileSync(new URL('server/src/features.js', import.meta.url), 'utf8');
+  const [, featureList] = source.split('export const features =');
+  return featureList.match(/\w+/g).map((featureName) => [featureName]);
+}
+
+/** Returns `no-restricted-paths` zones that forbid each of `layers` to import from a later one. */
+function createLayerZones(rootDirectory, layers) {
+  const resolveDirectories = (directories) => directories.map((directory) => `${rootDirectory}/${directory}`);
+  return layers.slice(0, -1).map((layer, index) => ({
+    target: resolveDirectories(layer),
+    from: resolveDirectories(layers.slice(index + 1).flat()),
+    message: 'A layer may import only from lower layers: see docs/architecture.md.',
+  }));
+}
+
+const RESTRICTED_ZONES = [
+  {
+    target: ['app', 'common', 'server'],
+    from: ['dev', 'test', 'bench'],
+    message: 'Production code must not depend on dev/, test/ or bench/.',
+  },
+  { target: ['common', 'server'], from: 'app', message: 'Share code through common/.' },
+  { target: ['common', 'app'], from: 'server', message: 'Share code through common/.' },
+  ...createLayerZones('app', APP_LAYERS),
+  ...createLayerZones('server/src', readServerLayers()),
+];
 
 export default [
   { ignores: ['**/dist', '**/.expo', '**/android', '**/ios', 'test-results'] },
@@ -37,18 +55,15 @@ export default [
     files: ['app/**', 'common/**', 'server/**'],
     ignores: ['**/__tests__/**', '*/test/**'],
     rules: {
-      'import/no-restricted-paths': [
+      'import/no-restricted-paths': ['error', { zones: RESTRICTED_ZONES }],
+      'no-restricted-globals': [
         'error',
-        {
-          zones: [
-            barred(['app', 'common', 'server'], ['dev', 'test', 'bench'], 'What ships must work without this.'),
-            barred(['common', 'server'], 'app', 'Share code through common/.'),
-            barred(['common', 'app'], 'server', 'Share code through common/.'),
-            ...oneWay('app', APP_LAYERS),
-          ],
-        },
+        { name: '__DEV__', message: 'Inject stand-ins from an entry point in dev/.' },
+        ...['window', 'document', 'localStorage', 'navigator', 'crypto'].map((name) => ({
+          name,
+          message: 'This browser global is missing or incomplete on a phone.',
+        })),
       ],
-      'no-restricted-globals': ['error', { name: '__DEV__', message: 'An entry point hands stand-ins in.' }],
     },
   },
   // This rule is for code that Metro bundles.

@@ -4,11 +4,11 @@ import Svg, { Circle } from 'react-native-svg';
 import { fixed } from '../constants/theme';
 import { useTheme } from './contexts/ThemeContext';
 
-// Stepping by two irrational fractions scatters the stars evenly, with no pattern to see.
-const scatter = (index, step) => `${((index * step) % 1) * 100}%`;
+/** Returns a pseudorandom percentage that depends only on `seed`, so the stars do not move between renders. */
+const getSeededPercentage = (seed) => `${(Math.abs(Math.sin(seed) * 43758.5453) % 1) * 100}%`;
 
 /** Fills its parent with the sky: clear by day, starry by night. */
-export function Sky({ stars = 70 }) {
+export function Sky({ stars = 110 }) {
   const { sky, isNight } = useTheme();
 
   return (
@@ -18,8 +18,8 @@ export function Sky({ stars = 70 }) {
           {Array.from({ length: stars }, (_, index) => (
             <Circle
               key={index}
-              cx={scatter(index * index + 1, 0.7549)}
-              cy={scatter(index + 1, 0.5698)}
+              cx={getSeededPercentage(2 * index + 1)}
+              cy={getSeededPercentage(2 * index + 2)}
               r={index % 5 === 0 ? 1.4 : 0.8}
               fill={fixed.white}
               opacity={0.3 + (index % 4) * 0.17}

@@ -13,7 +13,7 @@ test('the preview shows only what is switched on, and saving returns to the map'
   const preview = phone.getByRole('group', { name: 'Preview' });
 
   await pickPhoto(phone.button('Add photo'));
-  await expect(phone.button('Change photo')).toBeVisible();
+  await expect(phone.button('Remove photo')).toBeVisible();
   await phone.field('Display name').fill('Ada Lovelace');
   await phone.field('Bio').fill('Engines, poetry and horses.');
   await phone.button('Add Instagram').click();

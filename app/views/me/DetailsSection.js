@@ -8,6 +8,7 @@ import { ChoiceField } from '../../components/form/ChoiceField';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { usePictureField } from '../../components/form/PictureField';
 import { TextField } from '../../components/form/TextField';
+import { IconButton } from '../../components/IconButton';
 import { Section } from '../../components/Section';
 import { space } from '../../constants/theme';
 import { SharedDetail } from './SharedDetail';
@@ -21,8 +22,8 @@ function PhotoField({ form }) {
     <FieldFrame error={error}>
       <View style={styles.photo}>
         {Boolean(url) && <Avatar photoUrl={url} size={44} />}
-        <Button small sends kind="soft" icon="camera" label={url ? 'Change photo' : 'Add photo'} onPress={pick} />
-        {Boolean(url) && <Button small kind="plain" label="Remove" onPress={remove} />}
+        <Button small sends kind="soft" icon="camera" label={url ? 'Change' : 'Add photo'} onPress={pick} />
+        {Boolean(url) && <IconButton kind="plain" icon="trash-outline" label="Remove photo" onPress={remove} />}
       </View>
     </FieldFrame>
   );
