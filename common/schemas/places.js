@@ -2,11 +2,11 @@ import { z } from 'zod';
 import { fromQuery, latitude, longitude, text } from './fields.js';
 import { position } from './nearby.js';
 
-export const PLACE_LIMITS = { name: 120, address: 300, search: 100, ownPins: 100 };
+export const PLACE_LIMITS = { name: 120, address: 300, search: 100, savedPlaces: 100 };
 
 export const placeName = text(PLACE_LIMITS.name, 'Give this place a name');
 
-export const pinSchema = position.extend({ name: placeName });
+export const savedPlaceSchema = position.extend({ name: placeName });
 
 export const placeQuery = z
   .object({
