@@ -17,16 +17,18 @@ export const CATEGORY_LABELS = {
   other: 'Other',
 };
 
-const blankAsNull = (value) => (typeof value === 'string' && !value.trim() ? null : value);
+const convertBlankToNull = (value) => (typeof value === 'string' && !value.trim() ? null : value);
 
-/** A whole promotion. `days` counts from now, and an edit that leaves it out keeps the end that was set before. */
+/** A whole promotion. `days` counts from now, and an edit that omits it keeps the current expiry. */
 export const promotionSchema = z.object({
   name: text(PROMOTION_LIMITS.name, 'Enter the name of the business'),
   category: z.enum(Object.keys(CATEGORY_LABELS), 'Choose a category'),
   text: text(PROMOTION_LIMITS.text, 'Say what you offer'),
   imageId: id.nullish(),
-  link: z.preprocess(blankAsNull, webAddress.nullable()).optional(),
+  link: z.preprocess(convertBlankToNull, webAddress.nullable()).optional(),
   ...position.shape,
   placeName: optionalText(PLACE_LIMITS.name),
   days: wholeNumber(1, PROMOTION_LIMITS.days).nullish(),
 });
+
+export const hideBusinessSchema = z.object({ promotionId: id });

@@ -1,2 +1,16 @@
+import { deleteOwnPromotion, exportPromotionData, getDeletionNotices } from './account.js';
+import { defineModels } from './models.js';
+import { deleteExpiredPromotions } from './promotions.js';
+import { reportablePromotion } from './reportable.js';
+import { routes } from './routes.js';
+
 /** @type {import('../features.js').Feature} */
-export const promotions = {};
+export const promotions = {
+  defineModels,
+  routes,
+  sweeps: { deleteExpiredPromotions },
+  reportable: { promotion: reportablePromotion },
+  exportData: exportPromotionData,
+  deletionNotices: getDeletionNotices,
+  onSuspend: deleteOwnPromotion,
+};
