@@ -1,90 +1,95 @@
-const currency = (name, symbol, decimals = 2) => ({ name, symbol, decimals });
+const defineCurrency = (name, symbol, decimals = 2) => ({ name, symbol, decimals });
 
-/** The currencies that PayPal takes from anywhere, with PayPal's decimals, which are not always ISO's. */
+/** The currencies that PayPal accepts in every country, with PayPal's decimals, which differ from ISO 4217's. */
 export const CURRENCIES = {
-  AUD: currency('Australian dollar', '$'),
-  CAD: currency('Canadian dollar', '$'),
-  CHF: currency('Swiss franc', 'Fr.'),
-  CZK: currency('Czech koruna', 'Kč'),
-  DKK: currency('Danish krone', 'kr'),
-  EUR: currency('Euro', '€'),
-  GBP: currency('Pound sterling', '£'),
-  HKD: currency('Hong Kong dollar', '$'),
-  HUF: currency('Hungarian forint', 'Ft', 0),
-  ILS: currency('Israeli new shekel', '₪'),
-  JPY: currency('Japanese yen', '¥', 0),
-  MXN: currency('Mexican peso', '$'),
-  NOK: currency('Norwegian krone', 'kr'),
-  NZD: currency('New Zealand dollar', '$'),
-  PHP: currency('Philippine peso', '₱'),
-  PLN: currency('Polish złoty', 'zł'),
-  SEK: currency('Swedish krona', 'kr'),
-  SGD: currency('Singapore dollar', '$'),
-  THB: currency('Thai baht', '฿'),
-  TWD: currency('New Taiwan dollar', '$', 0),
-  USD: currency('US dollar', '$'),
+  AUD: defineCurrency('Australian dollar', '$'),
+  CAD: defineCurrency('Canadian dollar', '$'),
+  CHF: defineCurrency('Swiss franc', 'Fr.'),
+  CZK: defineCurrency('Czech koruna', 'Kč'),
+  DKK: defineCurrency('Danish krone', 'kr'),
+  EUR: defineCurrency('Euro', '€'),
+  GBP: defineCurrency('Pound sterling', '£'),
+  HKD: defineCurrency('Hong Kong dollar', '$'),
+  HUF: defineCurrency('Hungarian forint', 'Ft', 0),
+  ILS: defineCurrency('Israeli new shekel', '₪'),
+  JPY: defineCurrency('Japanese yen', '¥', 0),
+  MXN: defineCurrency('Mexican peso', '$'),
+  NOK: defineCurrency('Norwegian krone', 'kr'),
+  NZD: defineCurrency('New Zealand dollar', '$'),
+  PHP: defineCurrency('Philippine peso', '₱'),
+  PLN: defineCurrency('Polish złoty', 'zł'),
+  SEK: defineCurrency('Swedish krona', 'kr'),
+  SGD: defineCurrency('Singapore dollar', '$'),
+  THB: defineCurrency('Thai baht', '฿'),
+  TWD: defineCurrency('New Taiwan dollar', '$', 0),
+  USD: defineCurrency('US dollar', '$'),
 };
 
 export const DEFAULT_CURRENCY = 'USD';
 
-/** A full order at this price still fits a 32-bit column. */
+/** The total of a full order at this price still fits a 32-bit column. */
 export const MAX_PRICE_MINOR = 100_000_000;
 
-/** An amount as PayPal writes it: `19.99`, or `2500` in a currency with no decimals. */
-export function toDecimal(minor, code) {
-  const { decimals } = CURRENCIES[code];
-  const digits = String(Math.abs(minor)).padStart(decimals + 1, '0');
+/** Returns `amountMinor` in PayPal's notation: `19.99`, or `2500` in a currency with no decimals. */
+export function toDecimal(amountMinor, currency) {
+  const { decimals } = CURRENCIES[currency];
+  const digits = String(Math.abs(amountMinor)).padStart(decimals + 1, '0');
   const unsigned = decimals === 0 ? digits : `${digits.slice(0, -decimals)}.${digits.slice(-decimals)}`;
-  return minor < 0 ? `-${unsigned}` : unsigned;
+  return amountMinor < 0 ? `-${unsigned}` : unsigned;
 }
 
-// Making a formatter costs far more than using one.
-const formatters = {};
+// Constructing an Intl.NumberFormat costs far more than calling one.
+const formatters = new Map();
 
-/** An amount for people to read. With no `locale`, it follows the device's. */
-export function formatMoney(minor, code, locale) {
-  const { decimals } = CURRENCIES[code];
-  const formatter = (formatters[`${code} ${locale}`] ??= new Intl.NumberFormat(locale, {
-    style: 'currency',
-    currency: code,
-    minimumFractionDigits: decimals,
-    maximumFractionDigits: decimals,
-  }));
-  return formatter.format(minor / 10 ** decimals);
+/** Returns `amountMinor` for display, such as "$19.99". `locale` defaults to the device's. */
+export function formatMoney(amountMinor, currency, locale) {
+  const { decimals } = CURRENCIES[currency];
+  const cacheKey = `${currency} ${locale}`;
+  if (!formatters.has(cacheKey)) {
+    const options = { style: 'currency', currency, minimumFractionDigits: decimals, maximumFractionDigits: decimals };
+    formatters.set(cacheKey, new Intl.NumberFormat(locale, options));
+  }
+  return formatters.get(cacheKey).format(amountMinor / 10 ** decimals);
 }
 
-// Each captures the whole part, then the fraction.
+/** Like `formatMoney`, but returns "Free" when `priceMinor` is 0. */
+export const formatPrice = (priceMinor, currency, locale) =>
+  priceMinor === 0 ? 'Free' : formatMoney(priceMinor, currency, locale);
+
+// Each pattern captures the integer part, then the fraction.
 const NOTATIONS = [
-  /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/,
-  /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
-  /^([1-9]\d{0,2}(?:[ '’]\d{3})+)(?:[.,](\d*))?$/,
-  /^(?=.?\d)(\d*)(?:[.,](\d*))?$/,
+  /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/, // 1,250.00
+  /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/, // 1.250,00
+  /^([1-9]\d{0,2}(?:[ '’]\d{3})+)(?:[.,](\d*))?$/, // 1 250,00 and 1'250.00
+  /^(?=.?\d)(\d*)(?:[.,](\d*))?$/, // 1250, 19.99, 19,99 and .50
 ];
 
-// Where a currency has decimals, `1.250` may be a thousand and more, or 1.25 with a slip of the thumb.
-const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+// In a currency with decimals, `1.250` could mean 1250 or 1.25.
+const AMBIGUOUS_SEPARATOR = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /**
- * Reads a price as people type it (`19.99`, `19,99`, `€1.250,00`), with no floating point on the way.
- * @returns {{ minor: number, problem?: undefined } | { problem: string }}
+ * Parses a typed price (`19.99`, `19,99`, `€1.250,00`) into minor units, without floating-point arithmetic.
+ * @returns {{ priceMinor: number } | { error: string }} `error` is a message for the member.
  */
-export function parsePrice(typed, code) {
-  const { symbol, decimals } = CURRENCIES[code];
-  const figures = typed.normalize('NFKC').toUpperCase().replace(code, '').replace(symbol.toUpperCase(), '').trim();
-  const match = NOTATIONS.map((notation) => notation.exec(figures)).find(Boolean);
-  if (!match) return { problem: `Enter a price in ${code}, such as ${toDecimal(1250, code)}` };
+export function parsePrice(input, currency) {
+  const { symbol, decimals } = CURRENCIES[currency];
+  const number = input.normalize('NFKC').toUpperCase().replace(currency, '').replace(symbol.toUpperCase(), '').trim();
+  if (number === 'FREE') return { priceMinor: 0 };
+  const match = NOTATIONS.map((notation) => notation.exec(number)).find(Boolean);
+  if (!match) return { error: `Enter a price in ${currency}, such as ${toDecimal(1250, currency)}, or 0 for free` };
 
-  const whole = match[1].replace(/\D/g, '');
-  const fraction = match[2] ?? '';
-  if (decimals > 0 && THOUSANDS_OR_DECIMALS.test(figures)) {
-    return { problem: `That could be thousands or decimals. Enter ${whole}, or use ${decimals} decimals.` };
+  const integerDigits = match[1].replace(/\D/g, '');
+  const fractionDigits = match[2] ?? '';
+  if (decimals > 0 && AMBIGUOUS_SEPARATOR.test(number)) {
+    return { error: `That could be thousands or decimals. Enter ${integerDigits}, or use ${decimals} decimals.` };
   }
-  if (/[1-9]/.test(fraction.slice(decimals))) {
+  if (/[1-9]/.test(fractionDigits.slice(decimals))) {
     return {
-      problem: decimals > 0 ? `Use at most ${decimals} decimals` : `PayPal takes whole amounts only in ${code}`,
+      error: decimals > 0 ? `Use at most ${decimals} decimals` : `PayPal takes whole amounts only in ${currency}`,
     };
   }
 
-  const minor = Number(whole + fraction.slice(0, decimals).padEnd(decimals, '0'));
-  return minor > MAX_PRICE_MINOR ? { problem: `Enter at most ${toDecimal(MAX_PRICE_MINOR, code)}` } : { minor };
+  const priceMinor = Number(integerDigits + fractionDigits.slice(0, decimals).padEnd(decimals, '0'));
+  if (priceMinor > MAX_PRICE_MINOR) return { error: `Enter at most ${toDecimal(MAX_PRICE_MINOR, currency)}` };
+  return { priceMinor };
 }

@@ -1,8 +1,9 @@
-/** A zone in everyday words: `America/New_York` is "New York time". */
-export function zoneName(tz) {
-  // The signs of the Etc/GMT zones are the reverse of what people expect.
+/** Returns the display name of the IANA zone `tz`: "New York time" for `America/New_York`. */
+export function formatZoneName(tz) {
+  // IANA inverts the sign of Etc/GMT zones: Etc/GMT+5 is five hours behind UTC.
   const [, sign, hours] = /^Etc\/GMT([+-])(\d+)$/.exec(tz) ?? [];
   if (sign) return `GMT${sign === '+' ? '-' : '+'}${hours}`;
-  const place = tz.split('/').pop().replace(/_/g, ' ');
-  return place === place.toUpperCase() ? place : `${place} time`;
+  const location = tz.split('/').pop().replace(/_/g, ' ');
+  const isAbbreviation = location === location.toUpperCase();
+  return isAbbreviation ? location : `${location} time`;
 }

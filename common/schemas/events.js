@@ -6,12 +6,11 @@ import { pageQuery } from './paging.js';
 
 export const EVENT_LIMITS = { title: 120, description: 5000, venueName: 200, typeName: 60 };
 
-const TIME_HINT = 'Choose a date and a time';
+const TIME_MESSAGE = 'Choose a date and a time';
 
-/** `2027-03-20T19:00`, which is read in the event's zone, or a time with an offset of its own. */
-export const eventTime = z.iso
-  .datetime({ local: true, offset: true, error: TIME_HINT })
-  .or(z.iso.datetime({ offset: true, precision: -1, error: TIME_HINT }))
+/** A wall-clock time in the event's zone (`2027-03-20T19:00`), or an ISO time with its own offset. */
+const eventTime = z
+  .union([z.iso.datetime({ local: true, offset: true }), z.iso.datetime({ offset: true, precision: -1 })], TIME_MESSAGE)
   .refine((time) => time.startsWith('20'), 'Choose a date in this century');
 
 export const currencyCode = z
@@ -43,7 +42,7 @@ export const eventSchema = z.object({
   venueName: optionalText(EVENT_LIMITS.venueName),
   lat: latitude.nullish(),
   lng: longitude.nullish(),
-  joinUrl: z.preprocess((typed) => (typed === '' ? null : typed), webAddress.nullable()).optional(),
+  joinUrl: z.preprocess((value) => (value === '' ? null : value), webAddress.nullable()).optional(),
   capacity: seatCount,
   ticketTypes: z
     .array(ticketTypeSchema, 'Send the ticket types as a list')
@@ -51,35 +50,37 @@ export const eventSchema = z.object({
     .optional(),
 });
 
-/** A change to an event. Whatever is left out stays as it is. */
+/** The body of `PATCH /events/:id`. An omitted field keeps its value. */
 export const eventChangeSchema = eventSchema.partial();
 
 export const hasVenue = ({ mode }) => mode !== 'virtual';
 export const isOnline = ({ mode }) => mode !== 'in_person';
 
 /**
- * What is wrong between the fields of a whole event, by field. Its times may be Dates, or wall-clock text in one zone.
+ * Returns a message for each field of `event` that contradicts another, keyed by dotted path.
+ * The times of `event` are either all Dates or all wall-clock strings.
  * @returns {Record<string, string>}
  */
-export function eventProblems(event) {
-  const problems = {};
-  if (event.endAt <= event.startAt) problems.endAt = 'The end must be after the start';
-  for (const field of hasVenue(event) ? ['lat', 'lng'] : []) {
-    if (typeof event[field] !== 'number') problems.venueName = problems[field] = 'Choose a venue';
-  }
-  if (isOnline(event) && !event.joinUrl) problems.joinUrl = 'Enter the link that guests will join by';
+export function findEventErrors(event) {
+  const errors = {};
+  if (event.endAt <= event.startAt) errors.endAt = 'The end must be after the start';
+  if (isOnline(event) && !event.joinUrl) errors.joinUrl = 'Enter the link that guests will join by';
+  if (hasVenue(event) && typeof event.lat !== 'number') errors.lat = 'Choose a venue';
+  if (hasVenue(event) && typeof event.lng !== 'number') errors.lng = 'Choose a venue';
+  if (errors.lat || errors.lng) errors.venueName = 'Choose a venue';
+
   event.ticketTypes.forEach(({ salesStart, salesEnd }, index) => {
-    if (!salesStart) return;
-    if (salesStart >= event.endAt)
-      problems[`ticketTypes.${index}.salesStart`] = 'Sales must open before the event ends';
-    if (salesEnd && salesEnd <= salesStart) {
-      problems[`ticketTypes.${index}.salesEnd`] = 'Sales must close after they open';
+    if (salesStart && salesStart >= event.endAt) {
+      errors[`ticketTypes.${index}.salesStart`] = 'Sales must open before the event ends';
+    }
+    if (salesStart && salesEnd && salesEnd <= salesStart) {
+      errors[`ticketTypes.${index}.salesEnd`] = 'Sales must close after they open';
     }
   });
-  return problems;
+  return errors;
 }
 
-const moment = z.iso
+const instant = z.iso
   .datetime({ offset: true, error: 'Enter a time such as 2027-03-20T19:00:00Z' })
   .pipe(eventTime)
   .transform((time) => new Date(time));
@@ -90,8 +91,8 @@ export const discoverQuery = pageQuery
     lat: fromQuery(latitude).optional(),
     lng: fromQuery(longitude).optional(),
     q: text(100).default(''),
-    from: moment.optional(),
-    to: moment.optional(),
+    from: instant.optional(),
+    to: instant.optional(),
   })
   .refine(({ where, lat, lng }) => where === 'online' || (lat !== undefined && lng !== undefined), {
     path: ['lat'],

@@ -41,7 +41,7 @@ export function defineModels(sequelize) {
   Event.belongsTo(sequelize.models.Member, { as: 'organiser', foreignKey: 'organiserId' });
   Event.hasMany(TicketType, { as: 'ticketTypes', foreignKey: 'eventId' });
 
-  // What the presenters need.
+  // The associations that presenter.js reads.
   Event.addScope('withCover', { include: [{ association: 'cover', attributes: ['address'] }] });
   Event.addScope('whole', {
     include: [

@@ -1,27 +1,37 @@
 import { distanceBand, distanceKm } from '@pinfolk/common/geo';
+import { getSalesStatus } from '@pinfolk/common/ticketSales';
 import { imageUrl } from '../images/presenter.js';
 import { statusOf } from './status.js';
 import { toWallClock } from './times.js';
 
-/** @typedef {Map<string, { sold: number, held: number }>} Seats By ticket type, from `readSeats`. */
+/** @typedef {Map<string, { sold: number, held: number }>} Seats Keyed by ticket type id, as `readSeats` returns. */
 
 export const shareUrl = ({ settings }, eventId) => `${settings.PUBLIC_URL}/e/${eventId}`;
 
-function seatsTaken(type, seats) {
-  const { sold = 0, held = 0 } = seats.get(type.id) ?? {};
-  return sold + held;
-}
+const sumNumbers = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
-
-/** What is left of each type, in order, and in all. The capacity caps both. */
+/** Returns the seats left of each ticket type, in order, and in total. The event's capacity caps both. */
 function countRemaining({ capacity, ticketTypes }, seats) {
-  const room = capacity - sum(ticketTypes.map((type) => seatsTaken(type, seats)));
-  const byType = ticketTypes.map((type) => Math.max(0, Math.min(room, type.quantity - seatsTaken(type, seats))));
-  return { byType, inAll: Math.max(0, Math.min(room, sum(byType))) };
+  const takenByType = ticketTypes.map((type) => {
+    const { sold = 0, held = 0 } = seats.get(type.id) ?? {};
+    return sold + held;
+  });
+  const freeCapacity = Math.max(0, capacity - sumNumbers(takenByType));
+  const byType = ticketTypes.map(({ quantity }, index) =>
+    Math.min(freeCapacity, Math.max(0, quantity - takenByType[index])),
+  );
+  return { byType, total: Math.min(freeCapacity, sumNumbers(byType)) };
 }
 
-/** What, when and where. It needs the `withCover` scope. The join link has a route of its own, and is never here. */
+/** Returns the prices of the types that are or will be on sale, or of every type when there are none. */
+function listAdvertisedPrices(ticketTypes, remainingByType, now) {
+  const bookableTypes = ticketTypes.filter(({ salesEnd }, index) => {
+    return getSalesStatus({ salesEnd, remaining: remainingByType[index] }, now) === 'on_sale';
+  });
+  return (bookableTypes.length > 0 ? bookableTypes : ticketTypes).map((type) => type.priceMinor);
+}
+
+/** Presents the title, times and venue. Requires the `withCover` scope. No presenter here includes `joinUrl`. */
 export const presentEventSummary = (ctx, event) => ({
   id: event.id,
   title: event.title,
@@ -39,23 +49,20 @@ export const presentEventSummary = (ctx, event) => ({
 });
 
 /**
- * An event in a list: its summary, its prices and what is left. It needs `ticketTypes` too.
- * @param {{ seats: Seats, from?: import('@pinfolk/common/geo').Position }} view
+ * Presents a list item: the summary, the price range and the seats left. Also requires `event.ticketTypes`.
+ * @param {{ seats: Seats, origin?: import('@pinfolk/common/geo').Position }} view `origin` adds `distanceBand`.
  */
-export function presentListedEvent(ctx, event, { seats, from }) {
-  const { byType, inAll } = countRemaining(event, seats);
-  // A price that can no longer be had is not advertised, until nothing else is left to show.
-  const prices = event.ticketTypes
-    .filter((_, index) => inAll === 0 || byType[index] > 0)
-    .map((type) => type.priceMinor);
+export function presentListedEvent(ctx, event, { seats, origin }) {
+  const { byType, total } = countRemaining(event, seats);
+  const prices = listAdvertisedPrices(event.ticketTypes, byType, ctx.clock.now());
   return {
     ...presentEventSummary(ctx, event),
     capacity: event.capacity,
-    remaining: inAll,
+    remaining: total,
     currency: event.currency,
     minPriceMinor: Math.min(...prices),
     maxPriceMinor: Math.max(...prices),
-    distanceBand: from && distanceBand(distanceKm(from, event)),
+    distanceBand: origin && distanceBand(distanceKm(origin, event)),
   };
 }
 
@@ -71,19 +78,20 @@ const presentTicketType = ({ currency, tz }, type, remaining) => ({
 });
 
 /**
- * All that a member may know of an event. It needs the `whole` scope.
+ * Presents every field of an event that a member may read. Requires the `whole` scope.
  * @param {{ seats: Seats, viewerId?: string }} view
  */
 export function presentEvent(ctx, event, { seats, viewerId }) {
   const { organiser } = event;
   const { byType } = countRemaining(event, seats);
+  const isOrganiser = event.organiserId === viewerId;
   return {
     ...presentListedEvent(ctx, event, { seats }),
     description: event.description,
     shareUrl: shareUrl(ctx, event.id),
     organiser: organiser && !organiser.suspendedAt ? { id: organiser.id, handle: organiser.handle } : undefined,
     ticketTypes: event.ticketTypes.map((type, index) => presentTicketType(event, type, byType[index])),
-    mine: false,
-    ...(event.organiserId === viewerId && { mine: true, coverId: event.coverId, removed: Boolean(event.removedAt) }),
+    mine: isOrganiser,
+    ...(isOrganiser && { coverId: event.coverId, removed: Boolean(event.removedAt) }),
   };
 }

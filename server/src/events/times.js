@@ -1,42 +1,43 @@
-import { DAY } from '@pinfolk/common/time';
-import { zoneName } from '@pinfolk/common/timeZones';
+import { after, DAY, MINUTE } from '@pinfolk/common/time';
+import { formatZoneName } from '@pinfolk/common/timeZones';
 import { DateTime, IANAZone } from 'luxon';
 
-const WALL_CLOCK = "yyyy-MM-dd'T'HH:mm";
-const HAS_OFFSET = /(Z|[+-]\d\d:\d\d)$/;
+const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
+const OFFSET_SUFFIX = /(Z|[+-]\d\d:\d\d)$/;
 
-const inZone = (moment, tz) => DateTime.fromJSDate(moment, { zone: tz, locale: 'en-GB' });
+const toZonedTime = (instant, tz) => DateTime.fromJSDate(instant, { zone: tz, locale: 'en-GB' });
 
-export const isZone = (tz) => /^[a-z]/i.test(tz) && IANAZone.isValidZone(tz);
+/** Returns whether `tz` names an IANA zone. A bare offset such as `+01:00` has no clock changes, so it does not count. */
+export const isTimeZone = (tz) => /^[a-z]/i.test(tz) && IANAZone.isValidZone(tz);
 
-/** What the clocks in a zone show at a moment, as `2027-03-20T19:00`. */
-export const toWallClock = (moment, tz) => inZone(moment, tz).toFormat(WALL_CLOCK);
+/** Returns the wall-clock time of `instant` in `tz`, such as `2027-03-20T19:00`. */
+export function toWallClock(instant, tz) {
+  const offsetMinutes = IANAZone.create(tz).offset(instant.getTime());
+  return after(instant, offsetMinutes * MINUTE)
+    .toISOString()
+    .slice(0, WALL_CLOCK_LENGTH);
+}
 
 /**
- * The moments that a typed time can mean, earliest first: none when a clock change skips it, and two when a clock
- * change repeats it. A time with no offset is read in `tz`.
- * @returns {Date[]}
+ * Parses an ISO `time`, in `tz` unless it has an offset. A wall-clock time that a clock change repeats resolves to its
+ * first occurrence, as in RFC 5545.
+ * @returns {Date | undefined} Undefined when a clock change skips `time`.
  */
-export function momentsOf(typed, tz) {
-  if (HAS_OFFSET.test(typed)) return [new Date(typed)];
-  return DateTime.fromISO(typed, { zone: tz })
-    .getPossibleOffsets()
-    .map((time) => time.toJSDate())
-    .filter((moment) => typed.startsWith(toWallClock(moment, tz)))
-    .sort((a, b) => a - b);
+export function parseEventTime(time, tz) {
+  if (OFFSET_SUFFIX.test(time)) return new Date(time);
+  const instant = DateTime.min(...DateTime.fromISO(time, { zone: tz }).getPossibleOffsets()).toJSDate();
+  // Luxon moves a skipped time forward, so it fails to round-trip.
+  return time.startsWith(toWallClock(instant, tz)) ? instant : undefined;
 }
 
-/** `{ day: 'Friday 15 January 2027', hours: '20:00 to 23:00, Chicago time' }`, for readers whose zone is unknown. */
-export function describeDayAndHours({ startAt, endAt, tz }) {
-  const start = inZone(startAt, tz);
-  const until = inZone(endAt, tz).toFormat(endAt - startAt < DAY ? 'HH:mm' : "HH:mm 'on' cccc d MMMM");
-  return {
-    day: start.toFormat('cccc d MMMM yyyy'),
-    hours: `${start.toFormat('HH:mm')} to ${until}, ${zoneName(tz)}`,
-  };
+/** Returns the start date in the event's zone, such as "Friday 15 January 2027". */
+export const formatEventDay = ({ startAt, tz }) => toZonedTime(startAt, tz).toFormat('cccc d MMMM yyyy');
+
+/** Returns the hours with the zone named, such as "20:00 to 23:00, Chicago time". */
+export function formatEventHours({ startAt, endAt, tz }) {
+  const start = toZonedTime(startAt, tz).toFormat('HH:mm');
+  const end = toZonedTime(endAt, tz).toFormat(endAt - startAt < DAY ? 'HH:mm' : "HH:mm 'on' cccc d MMMM");
+  return `${start} to ${end}, ${formatZoneName(tz)}`;
 }
 
-export function describeWhen(event) {
-  const { day, hours } = describeDayAndHours(event);
-  return `${day}, ${hours}`;
-}
+export const describeWhen = (event) => `${formatEventDay(event)}, ${formatEventHours(event)}`;

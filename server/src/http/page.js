@@ -7,19 +7,19 @@ class Markup {
   }
 }
 
-function render(value) {
+function renderValue(value) {
   if (value instanceof Markup) return value.text;
-  if (Array.isArray(value)) return value.map(render).join('');
+  if (Array.isArray(value)) return value.map(renderValue).join('');
   return value || value === 0 ? escapeHtml(value) : '';
 }
 
-/** A template tag that escapes every value but other `html`. Arrays are joined, and false or missing values vanish. */
-export const html = (parts, ...values) => new Markup(String.raw({ raw: parts }, ...values.map(render)));
+/** Template tag that escapes every value except nested `html`. Joins arrays, and omits false, null and undefined. */
+export const html = (parts, ...values) => new Markup(String.raw({ raw: parts }, ...values.map(renderValue)));
 
 const STYLE = new Markup(`<style>${readFileSync(new URL('page.css', import.meta.url), 'utf8')}</style>`);
 
 /**
- * Answers with a public web page, in the app's look. page.css has the classes that `body` can use.
+ * Sends a public HTML page styled by page.css, which defines the classes that `body` can use.
  * @param {import('express').Response} response
  * @param {{ title: string, body: Markup, head?: Markup, status?: number }} page
  */

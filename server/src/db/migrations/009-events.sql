@@ -1,6 +1,7 @@
 create table events (
   id uuid primary key,
-  -- Null once the organiser has deleted their account. The row then stays only for its orders.
+  -- Null once the organiser has deleted their account. The row is then anonymised, and kept only if orders or
+  -- tickets reference it.
   organiser_id uuid references members on delete set null,
   title text not null,
   description text not null default '',
@@ -16,7 +17,7 @@ create table events (
   capacity integer not null check (capacity > 0),
   currency text not null,
   status text not null check (status in ('draft', 'published', 'cancelled', 'ended')),
-  -- Counts the changes of time or place that guests were told of.
+  -- The number of time or venue changes that ticket holders were notified of.
   revision integer not null default 0,
   removed_at timestamptz,
   created_at timestamptz not null,
@@ -28,10 +29,11 @@ create table events (
 create index on events (organiser_id, start_at, id);
 create index on events (cover_id) where cover_id is not null;
 
--- An event leaves these indexes when it ends, so the past costs a search nothing.
+-- These indexes are partial, so ended events add no cost to a search.
 create index on events using gist (point) where status = 'published';
 create index on events using gin (words gin_trgm_ops) where status = 'published';
 create index on events (start_at, id) where status = 'published';
+create index on events (lat) where status = 'published';
 create index on events (end_at) where status = 'published';
 
 create table ticket_types (
