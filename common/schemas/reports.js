@@ -17,7 +17,7 @@ export const REPORT_REASONS = {
 
 export const REPORT_DETAILS_LIMIT = 1000;
 
-/** `reason` is a key of REPORT_REASONS, or the reporter's own words. */
+/** `reason` is a key of REPORT_REASONS, or free text. */
 export const reportSchema = z.object({
   kind: z.enum(REPORT_KINDS, `Choose one of: ${REPORT_KINDS.join(', ')}`),
   targetId: id,

@@ -44,6 +44,7 @@ import { tickets } from './tickets/index.js';
  * @property {MemberHook} [deletionNotices] Gives the `DeletionNotice`s that apply to a member now.
  * @property {MemberHook} [onDelete] Runs before the member's row goes, for whatever a cascade cannot do.
  * @property {MemberHook} [onSuspend]
+ * @property {MemberHook} [onSignUp] Runs in the transaction that creates the member.
  */
 
 /**

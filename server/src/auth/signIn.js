@@ -1,6 +1,7 @@
 import { DAY, HOUR } from '@pinfolk/common/time';
 import { invalid, upstreamDown } from '../errors.js';
 import { contactOf, sendToContact } from '../members/contact.js';
+import { runMemberHooks } from '../members/memberHooks.js';
 import { findOrCreateMember, readMe } from '../members/members.js';
 import { CODE_MINUTES, issueCode, redeemCode } from './codes.js';
 import { startSession } from './sessions.js';
@@ -46,6 +47,7 @@ export async function signIn(ctx, { code, ...recipient }, network) {
 
   return ctx.db.transaction(async (transaction) => {
     const { memberId, isNew } = await findOrCreateMember(ctx, recipient, transaction);
+    if (isNew) await runMemberHooks(ctx, 'onSignUp', memberId, transaction);
     const tokens = await startSession(ctx, memberId, transaction);
     return { ...tokens, isNew, user: await readMe(ctx, memberId, transaction) };
   });

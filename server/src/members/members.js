@@ -1,6 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { signedOut } from '../errors.js';
-import { contactOf, takeContactSuspension } from './contact.js';
 import { presentMe } from './presenter.js';
 
 export async function readMe(ctx, memberId, transaction) {
@@ -21,7 +20,6 @@ export async function findOrCreateMember(ctx, contact, transaction) {
   const { EARLY_USER_UNTIL } = ctx.settings;
   const id = randomUUID();
   const now = ctx.clock.now();
-  const leftSuspended = await takeContactSuspension(ctx, contactOf(contact), transaction);
 
   // A handle that clashes gains a digit, so handles lengthen as the short ones run out.
   for (let digits = 4; ; digits += 1) {
@@ -32,7 +30,6 @@ export async function findOrCreateMember(ctx, contact, transaction) {
       ...contact,
       handle: randomHandle(digits),
       earlyUser: !EARLY_USER_UNTIL || now < EARLY_USER_UNTIL,
-      suspendedAt: leftSuspended ? now : null,
       createdAt: now,
     };
     await Member.bulkCreate([newcomer], { ignoreDuplicates: true, transaction });

@@ -33,9 +33,6 @@ create table social_links (
   unique (member_id, position)
 );
 
--- What remains of a suspended member who deleted their account.
-create table suspended_contacts (contact_hash bytea primary key);
-
 create table images (
   id uuid primary key,
   owner_id uuid not null references members on delete cascade,

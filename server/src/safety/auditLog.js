@@ -1,0 +1,18 @@
+import { findPage } from './findPage.js';
+import { excludeModerator } from './moderators.js';
+import { presentAction } from './presenter.js';
+
+export async function recordAction({ models, clock }, entry, transaction) {
+  await models.ModerationAction.create({ ...entry, createdAt: clock.now() }, { transaction });
+}
+
+/** Lists the moderators' actions, newest first. */
+export async function listActions({ models }, moderatorId, { cursor }) {
+  const { rows, next } = await findPage(models.ModerationAction, {
+    cursor,
+    direction: 'DESC',
+    where: { memberId: excludeModerator(moderatorId) },
+    include: { association: 'moderator', attributes: ['handle'] },
+  });
+  return { items: rows.map(presentAction), next };
+}
