@@ -1,17 +1,17 @@
 import { Platform } from 'react-native';
 import { useServices } from '../components/contexts/ServicesContext';
 
-// Each is an app link: the phone's maps app takes it or, where that has been removed, the browser does.
-const routeTo = ({ lat, lng, name }) => {
-  // Close to zero, a plain number would be written with an exponent.
-  const point = `${lat.toFixed(6)},${lng.toFixed(6)}`;
+/** Returns an app link, which opens the device's maps app or, if that is not installed, the browser. */
+function buildDirectionsUrl({ lat, lng, name }) {
+  // toFixed avoids exponent notation for coordinates close to zero.
+  const coordinates = `${lat.toFixed(6)},${lng.toFixed(6)}`;
   return Platform.OS === 'ios'
-    ? `https://maps.apple.com/?daddr=${point}&q=${encodeURIComponent(name)}`
-    : `https://www.google.com/maps/dir/?api=1&destination=${point}`;
-};
+    ? `https://maps.apple.com/?daddr=${coordinates}&q=${encodeURIComponent(name)}`
+    : `https://www.google.com/maps/dir/?api=1&destination=${coordinates}`;
+}
 
-/** @returns {(place: { lat: number, lng: number, name: string }) => Promise<unknown>} Opens the way to a place. */
+/** @returns {(place: { lat: number, lng: number, name: string }) => Promise<unknown>} Opens directions to `place`. */
 export function useDirections() {
   const { links } = useServices();
-  return (place) => links.open(routeTo(place));
+  return (place) => links.open(buildDirectionsUrl(place));
 }

@@ -1,23 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 
-/** @typedef {{ name: string, lat: number, lng: number, tz: string }} PickedPlace */
+/** @typedef {{ name: string, address?: string, lat: number, lng: number, tz: string }} PickedPlace */
 
-// A route's params must be plain data, so whoever opened the picker waits here. One picker is open at a time.
-let waiting;
+// Route params must be serialisable, so the caller's callback is kept here. Only one picker is open at a time.
+let pendingResolve;
 
-/** How the picker's screens answer: with a place, or with nothing when the member goes back. */
-export function settlePick(place) {
-  waiting?.(place && { name: place.name, lat: place.lat, lng: place.lng, tz: place.tz });
-  waiting = undefined;
+/** Resolves the promise from `usePickPlace` with `place`, or with undefined when the picker is dismissed. */
+export function resolvePlacePick(place) {
+  pendingResolve?.(place && { name: place.name, address: place.address, lat: place.lat, lng: place.lng, tz: place.tz });
+  pendingResolve = undefined;
 }
 
-/** @returns {(ask: { title: string, canDropPin?: boolean }) => Promise<PickedPlace | undefined>} Opens the picker. */
+/** @returns {(options: { title: string, canDropPin?: boolean }) => Promise<PickedPlace | undefined>} Opens the picker. */
 export function usePickPlace() {
   const navigation = useNavigation();
-  return (ask) =>
-    new Promise((resolve) => {
-      settlePick();
-      waiting = resolve;
-      navigation.navigate('PlacePicker', ask);
+
+  return function pickPlace(options) {
+    resolvePlacePick(undefined);
+    navigation.navigate('PlacePicker', options);
+    return new Promise((resolve) => {
+      pendingResolve = resolve;
     });
+  };
 }

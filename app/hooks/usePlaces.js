@@ -1,31 +1,38 @@
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../components/contexts/SessionContext';
+import { useOnline } from './useConnection';
 
 const PLACES = ['places'];
 
-/** The places that match what was typed. With nothing typed, the member's own pins and the places around `cell`. */
-export function usePlaceSearch(typed, cell) {
+/**
+ * Queries the places that match `searchText`. Empty text returns the saved places and the places around `cell`.
+ * Its `data` is `{ query, places }`, where `query` is the previous text until the new results arrive.
+ */
+export function usePlaceSearch(searchText, cell) {
   const api = useApi();
-  const params = { q: typed, lat: cell?.lat, lng: cell?.lng };
+  const isOnline = useOnline();
+  const params = { q: searchText, lat: cell?.lat, lng: cell?.lng };
+
   return useQuery({
     queryKey: [...PLACES, params],
-    queryFn: async () => (await api.get('/places', params)).items,
-    placeholderData: keepPreviousData,
+    queryFn: async () => ({ query: searchText, places: (await api.get('/places', params)).items }),
+    // While offline, the previous results would stay on screen as the answer to different text.
+    placeholderData: isOnline ? keepPreviousData : undefined,
   });
 }
 
-/** Changes to the pins that this member dropped, which are offered again to them alone. */
-export function useOwnPins() {
+/** Creates and deletes the member's dropped pins, which only they can find. */
+export function useSavedPlaces() {
   const api = useApi();
   const queryClient = useQueryClient();
 
   return {
-    async savePin(pin) {
-      const place = await api.post('/places', pin);
+    async savePlace(fields) {
+      const place = await api.post('/places', fields);
       await queryClient.invalidateQueries({ queryKey: PLACES, refetchType: 'none' });
       return place;
     },
-    async forgetPin(id) {
+    async deletePlace(id) {
       await api.delete(`/places/${id}`);
       await queryClient.invalidateQueries({ queryKey: PLACES });
     },
