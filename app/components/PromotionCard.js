@@ -8,7 +8,7 @@ import { themedStyles } from './contexts/ThemeContext';
 import { PromotionTile } from './PromotionTile';
 import { Text } from './Text';
 
-/** All that a promotion shows, for its sheet and for the editor's preview. */
+/** Renders a promotion's public fields, in its sheet and in the editor's preview. */
 export function PromotionCard({ promotion }) {
   const styles = useStyles();
   const { links } = useServices();
@@ -16,12 +16,10 @@ export function PromotionCard({ promotion }) {
 
   return (
     <View style={styles.card}>
-      {Boolean(imageUrl) && (
-        <Image source={imageUrl} accessibilityLabel={`Picture of ${name}`} style={styles.picture} />
-      )}
-      <View style={styles.top}>
+      {Boolean(imageUrl) && <Image source={imageUrl} accessibilityLabel={`Picture of ${name}`} style={styles.image} />}
+      <View style={styles.header}>
         <PromotionTile category={category} />
-        <View style={styles.names}>
+        <View style={styles.titles}>
           <Text variant="heading">{name}</Text>
           <Text variant="caption" tone="faint">
             Promoted · {describePromotion(promotion)}
@@ -40,7 +38,7 @@ export function PromotionCard({ promotion }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   card: { gap: space.md },
-  picture: { aspectRatio: 2.2, borderRadius: corner.md, backgroundColor: colors.well },
-  top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  names: { flex: 1 },
+  image: { aspectRatio: 2.2, borderRadius: corner.md, backgroundColor: colors.well },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  titles: { flex: 1 },
 }));

@@ -7,25 +7,25 @@ import { Button } from './Button';
 import { PromotionCard } from './PromotionCard';
 import { Sheet } from './Sheet';
 
-/** A promotion in full. It offers no chat, since that would lead to its owner. */
+/** A promotion's details and actions. It has no chat button, because a chat would identify the owner. */
 export function PromotionSheet({ promotion, onClose }) {
   const navigation = useNavigation();
   const openDirections = useDirections();
-  const { hide, unhide } = useHideBusiness();
+  const { hideBusiness, unhideBusiness } = useHideBusiness();
   const { id, name } = promotion;
 
-  function leaveFor(screen, params) {
+  function closeAndNavigate(screen, params) {
     onClose();
     navigation.navigate(screen, params);
   }
 
-  async function hideBusiness() {
-    const hidden = await hide(id);
+  async function handleHide() {
+    const entry = await hideBusiness(id);
     onClose();
     showToast(`${name} is hidden`, {
       icon: 'eye-off',
       detail: 'Tap to undo, or find it later in Settings.',
-      onPress: () => unhide(hidden.id).catch(showError),
+      onPress: () => unhideBusiness(entry.id).catch(showError),
     });
   }
 
@@ -34,16 +34,21 @@ export function PromotionSheet({ promotion, onClose }) {
       <PromotionCard promotion={promotion} />
       <Button icon="navigate" label="Directions" onPress={() => openDirections(promotion)} />
       {promotion.mine ? (
-        <Button kind="soft" icon="create" label="Edit your promotion" onPress={() => leaveFor('PromotionEditor')} />
+        <Button
+          kind="soft"
+          icon="create"
+          label="Edit your promotion"
+          onPress={() => closeAndNavigate('PromotionEditor')}
+        />
       ) : (
-        <View style={styles.quiet}>
-          <Button small sends kind="plain" icon="eye-off-outline" label="Hide this business" onPress={hideBusiness} />
+        <View style={styles.secondaryActions}>
+          <Button small sends kind="plain" icon="eye-off-outline" label="Hide this business" onPress={handleHide} />
           <Button
             small
             kind="plain"
             icon="flag-outline"
             label="Report"
-            onPress={() => leaveFor('Report', { kind: 'promotion', targetId: id, name })}
+            onPress={() => closeAndNavigate('Report', { kind: 'promotion', targetId: id, name })}
           />
         </View>
       )}
@@ -52,5 +57,5 @@ export function PromotionSheet({ promotion, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  quiet: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
+  secondaryActions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
 });

@@ -4,7 +4,7 @@ import { PROMOTION_CATEGORIES } from '../constants/promotionCategories';
 import { corner, fixed } from '../constants/theme';
 import { Icon } from './Icon';
 
-/** A business's amber square: its picture if given one, or else the sign of its category. */
+/** A square thumbnail that shows `imageUrl` if set, and otherwise the icon of `category`. */
 export function PromotionTile({ category, imageUrl }) {
   return (
     <View aria-hidden style={styles.tile}>

@@ -1,56 +1,52 @@
-import { SECOND } from '@pinfolk/common/time';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useApi } from '../components/contexts/SessionContext';
-import { KEPT_OFFLINE } from '../services/queryCache';
+import { useLayerQuery } from './useLayerQuery';
 import { usePagedQuery } from './usePagedQuery';
 
 const PROMOTIONS = ['promotions'];
 const NEARBY = [...PROMOTIONS, 'nearby'];
-const MINE = [...PROMOTIONS, 'mine'];
+const OWN = [...PROMOTIONS, 'own'];
 const HIDDEN = [...PROMOTIONS, 'hidden'];
 
-/** The Promotions layer, as `{ items, more }`. Its key holds no position, so the phone keeps no trail of them. */
-export function useNearbyPromotions({ cell, radiusKm, enabled = true }) {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  const { lat, lng } = cell ?? {};
-  const query = useQuery({
+/** Queries the Promotions layer. Its `data` is `{ items, more }`. */
+export const useNearbyPromotions = ({ cell, radiusKm, enabled = true }) =>
+  useLayerQuery({
     queryKey: NEARBY,
-    queryFn: () => api.get('/nearby/promotions', { lat, lng, radiusKm }),
+    path: '/nearby/promotions',
+    params: { lat: cell?.lat, lng: cell?.lng, radiusKm },
     enabled: enabled && Boolean(cell),
-    refetchInterval: 30 * SECOND,
-    ...KEPT_OFFLINE,
   });
 
-  useEffect(() => {
-    queryClient.cancelQueries({ queryKey: NEARBY }).then(() => queryClient.invalidateQueries({ queryKey: NEARBY }));
-  }, [queryClient, lat, lng, radiusKm]);
-
-  return query;
-}
-
-/** The member's own promotion. Its `data` is null when they have none running. */
-export function useMyPromotion() {
+/** Queries the member's own promotion. Its `data` is null when they have no active one. */
+export function useOwnPromotion() {
   const api = useApi();
-  const noneIfMissing = (error) => (error.status === 404 ? null : Promise.reject(error));
-  // Not kept once the editor closes, so that a form never starts from a promotion that has since ended.
-  return useQuery({ queryKey: MINE, queryFn: () => api.get('/me/promotion').catch(noneIfMissing), gcTime: 0 });
+
+  async function fetchOwnPromotion() {
+    try {
+      return await api.get('/me/promotion');
+    } catch (error) {
+      if (error.status === 404) return null;
+      throw error;
+    }
+  }
+
+  // Uncached once the editor closes, so that the form never starts from a promotion that has since ended.
+  return useQuery({ queryKey: OWN, queryFn: fetchOwnPromotion, gcTime: 0 });
 }
 
 export function useEditPromotion() {
   const api = useApi();
   const queryClient = useQueryClient();
 
-  async function show(promotion) {
-    await queryClient.cancelQueries({ queryKey: MINE });
-    queryClient.setQueryData(MINE, promotion);
-    queryClient.invalidateQueries({ queryKey: NEARBY });
-  }
-
   return {
-    save: async (promotion) => show(await api.put('/me/promotion', promotion)),
-    end: () => api.delete('/me/promotion').then(() => show(null)),
+    async savePromotion(promotion) {
+      await api.put('/me/promotion', promotion);
+      queryClient.invalidateQueries({ queryKey: NEARBY });
+    },
+    async endPromotion() {
+      await api.delete('/me/promotion');
+      queryClient.invalidateQueries({ queryKey: NEARBY });
+    },
   };
 }
 
@@ -59,15 +55,17 @@ export const useHiddenBusinesses = () => usePagedQuery({ queryKey: HIDDEN, path:
 export function useHideBusiness() {
   const api = useApi();
   const queryClient = useQueryClient();
-  const refresh = () => queryClient.invalidateQueries({ queryKey: PROMOTIONS });
 
   return {
-    /** Gives the entry in the member's hidden list, whose id `unhide` takes. */
-    async hide(promotionId) {
-      const hidden = await api.post('/me/hidden-businesses', { promotionId });
-      refresh();
-      return hidden;
+    /** Returns the new entry in the hidden list, whose `id` `unhideBusiness` takes. */
+    async hideBusiness(promotionId) {
+      const entry = await api.post('/me/hidden-businesses', { promotionId });
+      queryClient.invalidateQueries({ queryKey: PROMOTIONS });
+      return entry;
     },
-    unhide: (id) => api.delete(`/me/hidden-businesses/${id}`).then(refresh),
+    async unhideBusiness(entryId) {
+      await api.delete(`/me/hidden-businesses/${entryId}`);
+      await queryClient.invalidateQueries({ queryKey: PROMOTIONS });
+    },
   };
 }
