@@ -95,3 +95,12 @@ export const MOODS = {
 };
 
 export const AVATAR_COLOURS = ['#4F74F5', '#1B9E67', '#E2622B', '#9B51E0', '#D6407F', '#1593A5', '#B27A0A', '#5B6B86'];
+
+/** The fallback covers of events. White text keeps a contrast of 4.5 over the first two stops of each gradient. */
+export const EVENT_COVERS = [
+  { gradient: ['#3B2A8F', '#7A3BEF', '#F4799F'], sun: '#FFD9A0' },
+  { gradient: ['#14306B', '#2563C9', '#4FD1D9'], sun: '#E6FBFF' },
+  { gradient: ['#5A1846', '#C2305B', '#FF9A5A'], sun: '#FFE7A8' },
+  { gradient: ['#0B3B45', '#0D7A6B', '#A5D76E'], sun: '#FFF3B8' },
+  { gradient: ['#1B1F4B', '#5646C8', '#5FB2F2'], sun: '#FFD1E8' },
+];

@@ -1,1 +1,26 @@
-export const share = {};
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
+
+/**
+ * Opens the system share sheet.
+ * @typedef {object} Share
+ * @property {(link: { title: string, url: string }) => Promise<unknown>} shareLink
+ * @property {(file: { fileName: string, mimeType: string, content: string }) => Promise<unknown>} shareFile
+ */
+
+/** @type {Share} */
+export const share = {
+  // expo-sharing accepts files only, so links use React Native's Share, which ignores `url` on Android.
+  shareLink({ title, url }) {
+    const content = Platform.OS === 'ios' ? { message: title, url } : { title, message: `${title}\n${url}` };
+    return Share.share(content, { subject: title });
+  },
+
+  // The file stays in the cache directory, because on Android the receiving app may read it after the sheet closes.
+  async shareFile({ fileName, mimeType, content }) {
+    const file = new File(Paths.cache, fileName);
+    file.write(content);
+    await shareAsync(file.uri, { mimeType });
+  },
+};
