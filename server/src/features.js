@@ -1,6 +1,7 @@
 import { account } from './account/index.js';
 import { alerts } from './alerts/index.js';
 import { auth } from './auth/index.js';
+import { blocking } from './blocking/index.js';
 import { blocks } from './blocks/index.js';
 import { chat } from './chat/index.js';
 import { dashboard } from './dashboard/index.js';
@@ -101,6 +102,7 @@ export const features = [
   introductions,
   people,
   requests,
+  blocking,
   matches,
   alerts,
   safety,

@@ -1,11 +1,32 @@
 import { randomUUID } from 'node:crypto';
+import { createIsolatedPosition, signUpNearby } from './presence.js';
 
-/** Has `a` ask and `b` accept, on the map, and gives the conversation's id. They must be able to see each other. */
-export async function startChat(a, b) {
-  const request = await a.post('/requests', { toId: b.id, source: 'map' });
-  return (await b.post(`/requests/${request.id}/accept`)).conversationId;
+export const sendRequest = (sender, recipient, note) =>
+  sender.post('/requests', { toId: recipient.id, source: 'map', note });
+
+/** Opens a map chat between two members who can see each other, and returns the conversation id. */
+export async function startChat(sender, recipient, note) {
+  const request = await sendRequest(sender, recipient, note);
+  return (await recipient.post(`/requests/${request.id}/accept`)).conversationId;
 }
 
-/** Sends a message on a member's socket, and gives the acknowledgement: `{ message }` or `{ error }`. */
-export const say = (socket, conversationId, body, clientId = randomUUID()) =>
+/** Returns the acknowledgement: `{ message }` or `{ error }`. */
+export const sendMessage = (socket, conversationId, body, clientId = randomUUID()) =>
   socket.send('message:send', { conversationId, clientId, body });
+
+export const getMessages = async (member, conversationId, query) =>
+  (await member.get(`/conversations/${conversationId}/messages?${new URLSearchParams(query)}`)).items;
+
+/** Signs up one visible member per profile, all in one cell that no other test uses. */
+export function signUpGroup(server, profiles) {
+  const position = createIsolatedPosition();
+  return Promise.all(profiles.map((profile) => signUpNearby(server, profile, position)));
+}
+
+/** Returns two members with a map chat and a connected socket each, and a neighbour, `carol`, outside the chat. */
+export async function createChatFixture(server, aliceProfile = {}) {
+  const [alice, bob, carol] = await signUpGroup(server, [aliceProfile, {}, {}]);
+  const conversationId = await startChat(alice, bob);
+  const [aliceSocket, bobSocket] = await Promise.all([alice.connect(), bob.connect()]);
+  return { alice, bob, carol, aliceSocket, bobSocket, conversationId };
+}

@@ -1,6 +1,6 @@
 /**
- * An SQL condition that holds unless either member has blocked the other, on any face.
- * @param {string} a An SQL expression for a member's id: a `$name`, or a column with its table's name.
+ * Returns an SQL condition that is true unless either member has blocked the other, on any face.
+ * @param {string} a An SQL expression for a member id: a `$name`, or a table-qualified column.
  * @param {string} b The same for the other member.
  */
 export const notBlockedSql = (a, b) => `(
@@ -8,6 +8,7 @@ export const notBlockedSql = (a, b) => `(
   and not exists (select from blocks where blocked_id = ${a} and blocker_id = ${b}))`;
 
 export async function isBlocked({ db }, aId, bId, transaction) {
-  const [{ clear }] = await db.rows(`select ${notBlockedSql('$aId', '$bId')} as clear`, { aId, bId }, transaction);
-  return !clear;
+  const sql = `select not ${notBlockedSql('$aId', '$bId')} as blocked`;
+  const [{ blocked }] = await db.rows(sql, { aId, bId }, transaction);
+  return blocked;
 }

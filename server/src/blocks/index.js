@@ -1,7 +1,7 @@
 import { defineModels } from './models.js';
 
 /**
- * Whether two members are blocked, which most features must ask. Making and lifting a block is in `blocking/`.
+ * The block check, which most features depend on. Creating and deleting blocks is in `blocking/`.
  * @type {import('../features.js').Feature}
  */
 export const blocks = { defineModels };

@@ -1,2 +1,4 @@
+import { routes } from './routes.js';
+
 /** @type {import('../features.js').Feature} */
-export const people = {};
+export const people = { routes };

@@ -4,9 +4,9 @@ create table conversations (
   low_id uuid not null references members on delete cascade,
   high_id uuid not null references members on delete cascade,
   last_seq integer not null default 0,
-  -- When it opened or last had a message.
-  active_at timestamptz not null,
-  -- Set by an unmatch. The chat stays, so that it can still be reported.
+  -- The time of the last message, or of creation when there is none.
+  active_at timestamptz(3) not null,
+  -- Set by an unmatch. The row is retained so that the chat can still be reported.
   ended_at timestamptz,
   unique (low_id, high_id, source),
   check (low_id < high_id)
@@ -18,9 +18,9 @@ create table participants (
   conversation_id uuid not null references conversations on delete cascade,
   member_id uuid not null,
   peer_id uuid not null,
-  -- The sealed note of the request that they sent, if any.
+  -- The encrypted note of the request that `member_id` sent, if any.
   note bytea,
-  -- The hidden details that they show to this one peer.
+  -- Flags for the hidden profile fields that `member_id` shows to `peer_id`.
   reveal jsonb not null default '{}',
   primary key (conversation_id, member_id)
 );
@@ -49,7 +49,7 @@ create table chat_requests (
   source text not null check (source in ('map', 'dating')),
   note bytea,
   status text not null check (status in ('pending', 'accepted', 'declined', 'cancelled', 'expired')),
-  created_at timestamptz not null,
+  created_at timestamptz(3) not null,
   expires_at timestamptz not null,
   settled_at timestamptz,
   check (from_id <> to_id)
@@ -61,10 +61,11 @@ create index on chat_requests (to_id);
 create index on chat_requests (expires_at) where status = 'pending';
 create index on chat_requests (settled_at);
 
--- Counted apart from the things themselves, so that deleting a request or a block gives no use back.
-create table allowance_uses (
+-- Counted separately from requests and blocks, so that deleting one does not restore the quota.
+create table quota_uses (
+  id uuid primary key,
   member_id uuid not null references members on delete cascade,
-  allowance text not null,
+  quota_name text not null,
   used_at timestamptz not null
 );
-create index on allowance_uses (member_id, allowance);
+create index on quota_uses (member_id, quota_name);
