@@ -12,6 +12,7 @@ import { DEV_DATABASE_URL, ensureDatabase } from './database.js';
 import { devRoutes } from './devRoutes.js';
 import { createInbox } from './inbox.js';
 import { startPayPal } from './paypal/index.js';
+import { createOrderStore } from './paypal/store.js';
 
 // Fixed, so that several dev servers can share a database. It protects nothing.
 const DEV_KEY = createHash('sha256').update('Pinfolk development key').digest('base64');
@@ -49,7 +50,7 @@ export async function startDevServer({ environment, log = createLog(undefined, '
   const db = openDatabase(settings.DATABASE_URL);
   const clock = await startMovableClock(db);
   const inbox = await createInbox(db, createKeyring(settings.SECRET_KEYS), onSend);
-  const paypal = await startPayPal({ db, clock, settings });
+  const paypal = await startPayPal({ store: await createOrderStore(db), clock, publicUrl: settings.PUBLIC_URL });
   if (!environment.PAYPAL_API_URL) Object.assign(settings, paypal.settings);
 
   const server = await createServer({
@@ -64,6 +65,7 @@ export async function startDevServer({ environment, log = createLog(undefined, '
 
   const front = express()
     .use(cors({ exposedHeaders: '*', maxAge: 7200 }))
+    .use(paypal.approvalRouter)
     .use('/dev', devRoutes(server.ctx, inbox));
   if (appFolder) front.use(express.static(appFolder));
   await server.listen(front.use(server.api));

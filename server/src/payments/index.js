@@ -1,2 +1,7 @@
+import { exportPayments } from './exportPayments.js';
+import { disconnectKeys } from './keys.js';
+import { defineModels } from './models.js';
+import { routes } from './routes.js';
+
 /** @type {import('../features.js').Feature} */
-export const payments = {};
+export const payments = { defineModels, routes, exportData: exportPayments, onDelete: disconnectKeys };

@@ -4,44 +4,46 @@ import { Refusal } from '../errors.js';
 import { changeSeats } from './seats.js';
 
 /**
- * Makes an operation on seats whose callers share a lock and a commit: those that arrive for an event while one
- * transaction runs are served together by the next. A rush on one event therefore needs one connection.
+ * Returns a seat operation with group commit: requests that arrive for an event during one transaction share the next
+ * one. Any number of concurrent requests for one event therefore uses one database connection.
  * @template {{ eventId: string }} Request
  * @template Result
- * @param {(ctx: object, seats: import('./tally.js').Tally, requests: Request[], transaction: object) =>
- *   Promise<(Result | Refusal)[]>} work
+ * @param {(ctx: object, inventory: import('./inventory.js').Inventory, requests: Request[], transaction: object) =>
+ *   Promise<(Result | Refusal)[]>} processBatch Returns one result per request, in order.
  * @returns {(ctx: object, request: Request) => Promise<Result>}
  */
-export function groupCommit(work) {
-  const commit = (ctx, requests) =>
+export function createGroupCommit(processBatch) {
+  const commitBatch = (ctx, requests) =>
     ctx.db.transaction((transaction) =>
-      changeSeats(ctx, requests[0].eventId, transaction, (seats) => work(ctx, seats, requests, transaction)),
+      changeSeats(ctx, requests[0].eventId, transaction, (inventory) =>
+        processBatch(ctx, inventory, requests, transaction),
+      ),
     );
 
-  async function commitOrSplit(ctx, requests) {
+  async function commitOrBisect(ctx, requests) {
     try {
-      return await commit(ctx, requests);
+      return await commitBatch(ctx, requests);
     } catch (error) {
       if (requests.length === 1 || error instanceof Refusal || isOutage(error)) return requests.map(() => error);
-      // The database refused one of them. Halving the group finds it, and lets the others through.
-      const half = Math.ceil(requests.length / 2);
-      const first = await commitOrSplit(ctx, requests.slice(0, half));
-      return [...first, ...(await commitOrSplit(ctx, requests.slice(half)))];
+      // One request broke the transaction. Bisecting isolates it, so that the others still commit.
+      const middleIndex = Math.ceil(requests.length / 2);
+      const firstResults = await commitOrBisect(ctx, requests.slice(0, middleIndex));
+      return [...firstResults, ...(await commitOrBisect(ctx, requests.slice(middleIndex)))];
     }
   }
 
-  return batched(commitOrSplit, { laneOf: (request) => request.eventId });
+  return batched(commitOrBisect, { laneOf: (request) => request.eventId });
 }
 
-/** Decides each request of a group in turn. A refusal takes the place of that request's result. */
-export const decideEach = (requests, decide) =>
+/** Maps `requests` through `processRequest`. A thrown Refusal becomes the result of that request. */
+export const mapRequests = (requests, processRequest) =>
   requests.map((request) => {
     try {
-      return decide(request);
+      return processRequest(request);
     } catch (error) {
       if (error instanceof Refusal) return error;
       throw error;
     }
   });
 
-export const isGranted = (result) => !(result instanceof Refusal);
+export const isAccepted = (result) => !(result instanceof Refusal);

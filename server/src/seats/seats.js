@@ -1,7 +1,7 @@
 import { notFound } from '../errors.js';
-import { createTally } from './tally.js';
+import { createInventory } from './inventory.js';
 
-// A hold is an order whose status is 'held'. Readers subtract those that have lapsed but are not yet marked so.
+// A hold is an order with status 'held'. Readers subtract holds that have lapsed but are not yet marked 'expired'.
 const READ_SEATS = `
   select id, sold, held - coalesce(lapsed, 0)::int as held
   from ticket_types
@@ -13,67 +13,76 @@ const READ_SEATS = `
   where event_id = any($eventIds)`;
 
 const LOCK_EVENT = `
-  select id, organiser_id as "organiserId", status, end_at as "endAt", capacity, currency
+  select id, organiser_id as "organiserId", title, status, end_at as "endAt", capacity, currency
   from events where id = $eventId for no key update`;
 
-const READ_TYPES_AND_END_LAPSED_HOLDS = `
+const EXPIRE_HOLDS_AND_READ_TYPES = `
   with lapsed as (
     update orders set status = 'expired' where event_id = $eventId and status = 'held' and held_until <= $now
     returning lines)
-  select id, name, price_minor::int as "priceMinor", quantity, sold, held,
+  select id, name, price_minor as "priceMinor", quantity, sold, held,
     sales_start as "salesStart", sales_end as "salesEnd",
     (select coalesce(sum(qty), 0)::int from lapsed, jsonb_to_recordset(lines) as line("ticketTypeId" uuid, qty int)
-     where "ticketTypeId" = id) as lapsed
+     where "ticketTypeId" = id) as "lapsedCount"
   from ticket_types where event_id = $eventId order by position`;
 
-const SAVE_COUNTS = `
+const SAVE_COUNTERS = `
   with types as (
     update ticket_types set sold = counted.sold, held = counted.held
     from json_to_recordset($types) as counted(id uuid, sold int, held int) where ticket_types.id = counted.id)
-  update events set seats_taken = $taken where id = $eventId`;
+  update events set seats_taken = $takenCount where id = $eventId`;
 
-const countsByType = (types) => new Map([...types].map(({ id, sold, held }) => [id, { sold, held }]));
+const FIND_EVENTS_WITH_LAPSED_HOLDS = `
+  select distinct event_id as id from orders where status = 'held' and held_until <= $now`;
 
-/** @returns {Promise<Map<string, { sold: number, held: number }>>} The seats of these events, by ticket type. */
+const indexCounters = (types) => new Map([...types].map(({ id, sold, held }) => [id, { sold, held }]));
+
+/** @returns {Promise<Map<string, { sold: number, held: number }>>} The counters of `eventIds`, by ticket type id. */
 export async function readSeats({ db, clock }, eventIds, transaction) {
-  return countsByType(await db.rows(READ_SEATS, { eventIds, now: clock.now() }, transaction));
+  return indexCounters(await db.rows(READ_SEATS, { eventIds, now: clock.now() }, transaction));
+}
+
+/** Emits the `eventChanged` signal after `transaction` commits. Open dashboards reload on it. */
+export function signalEventChanged({ db, live }, eventId, transaction) {
+  db.afterCommit(transaction, () => live.signal('eventChanged', { eventId }));
 }
 
 /**
- * The one way that seats change. It locks the event, ends its lapsed holds, runs `work`, and stores the new counts.
+ * Locks the event, expires its lapsed holds, calls `applyChange`, and saves the counters. Nothing else writes them.
  * @template Result
- * @param {(seats: import('./tally.js').Tally) => Result | Promise<Result>} work
+ * @param {(inventory: import('./inventory.js').Inventory) => Result | Promise<Result>} applyChange
  * @returns {Promise<Result>}
  */
-export async function changeSeats({ db, clock, live }, eventId, transaction, work) {
-  const [event] = await db.rows(LOCK_EVENT, { eventId }, transaction);
+export async function changeSeats(ctx, eventId, transaction, applyChange) {
+  const [event] = await ctx.db.rows(LOCK_EVENT, { eventId }, transaction);
   if (!event) throw notFound('We could not find that event');
-  // A second statement, since the first one's view of other tables dates from before it waited for the lock.
-  const now = clock.now();
-  const stored = await db.rows(READ_TYPES_AND_END_LAPSED_HOLDS, { eventId, now }, transaction);
-  const seats = createTally(event, stored, now);
-  for (const { id, lapsed } of stored) seats.release([{ ticketTypeId: id, qty: lapsed }], 'held');
+  // This needs a second statement: the snapshot of the first predates its wait for the lock.
+  const now = ctx.clock.now();
+  const storedTypes = await ctx.db.rows(EXPIRE_HOLDS_AND_READ_TYPES, { eventId, now }, transaction);
+  const inventory = createInventory(event, storedTypes, now);
+  const lapsedLines = storedTypes.map(({ id, lapsedCount }) => ({ ticketTypeId: id, qty: lapsedCount }));
+  inventory.releaseSeats(lapsedLines, 'held');
 
-  const result = await work(seats);
+  const result = await applyChange(inventory);
 
-  const changed = [...seats.types.values()].filter(
-    ({ sold, held }, index) => sold !== stored[index].sold || held !== stored[index].held,
+  const changedTypes = [...inventory.types.values()].filter(
+    ({ sold, held }, index) => sold !== storedTypes[index].sold || held !== storedTypes[index].held,
   );
-  if (changed.length > 0) {
-    await db.rows(SAVE_COUNTS, { eventId, types: JSON.stringify(changed), taken: seats.taken() }, transaction);
-    db.afterCommit(transaction, () => live.signal('eventChanged', { eventId }));
+  if (changedTypes.length > 0) {
+    const bind = { eventId, types: JSON.stringify(changedTypes), takenCount: inventory.countTakenSeats() };
+    await ctx.db.rows(SAVE_COUNTERS, bind, transaction);
+    signalEventChanged(ctx, eventId, transaction);
   }
   return result;
 }
 
-/** Like `readSeats` for one event, whose seats then stay as they are until the transaction ends. */
+/** Returns the same as `readSeats` for one event, and locks its counters until `transaction` ends. */
 export const lockSeats = (ctx, eventId, transaction) =>
-  changeSeats(ctx, eventId, transaction, (seats) => countsByType(seats.types.values()));
+  changeSeats(ctx, eventId, transaction, (inventory) => indexCounters(inventory.types.values()));
 
-/** Readers already count a lapsed hold as free. This stores that, and tells the dashboards that are open. */
+/** Marks lapsed holds 'expired', which updates open dashboards. Readers do not depend on this sweep. */
 export async function releaseLapsedHolds(ctx) {
-  const sql = `select distinct event_id as id from orders where status = 'held' and held_until <= $now`;
-  for (const { id } of await ctx.db.rows(sql, { now: ctx.clock.now() })) {
+  for (const { id } of await ctx.db.rows(FIND_EVENTS_WITH_LAPSED_HOLDS, { now: ctx.clock.now() })) {
     await ctx.db.transaction((transaction) => lockSeats(ctx, id, transaction));
   }
 }

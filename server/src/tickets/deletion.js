@@ -1,27 +1,33 @@
 import { changeSeats } from '../seats/seats.js';
 import { voidTickets } from './issuing.js';
 
-const COUNT_UPCOMING = `
-  select count(order_id)::int as paid, count(*) filter (where order_id is null)::int as free
+const COUNT_UPCOMING_TICKETS = `
+  select count(order_id)::int as "paidCount", count(*) filter (where order_id is null)::int as "rsvpCount"
   from tickets join events on events.id = event_id
   where holder_id = $memberId and tickets.status <> 'cancelled' and end_at > $now`;
 
-const FIND_EVENTS = `
+// Sorted, so that concurrent deletions lock events in the same order.
+const FIND_TICKETED_EVENTS = `
   select distinct event_id as id from tickets where holder_id = $memberId and status <> 'cancelled' order by 1`;
 
-const your = (count, thing) => (count === 1 ? `Your ${thing}` : `Your ${count} ${thing}s`);
+const formatSubject = (count, noun) => (count === 1 ? `Your ${noun}` : `Your ${count} ${noun}s`);
 
-export async function warnOfLostTickets({ db, clock }, memberId, transaction) {
-  const [{ paid, free }] = await db.rows(COUNT_UPCOMING, { memberId, now: clock.now() }, transaction);
+export async function listDeletionNotices({ db, clock }, memberId, transaction) {
+  const [{ paidCount, rsvpCount }] = await db.rows(COUNT_UPCOMING_TICKETS, { memberId, now: clock.now() }, transaction);
+  const paidMessage = `${formatSubject(paidCount, 'paid ticket')} will stop working, with no refund.`;
   return [
-    paid > 0 && { code: 'paid_tickets', message: `${your(paid, 'paid ticket')} will stop working, with no refund.` },
-    free > 0 && { code: 'rsvps', message: `${your(free, 'RSVP')} will be cancelled.` },
+    paidCount > 0 && { code: 'paid_tickets', message: paidMessage },
+    rsvpCount > 0 && { code: 'rsvps', message: `${formatSubject(rsvpCount, 'RSVP')} will be cancelled.` },
   ].filter(Boolean);
 }
 
-/** The tickets themselves go with the member's row. Their seats have to be given back first. */
-export async function giveUpTickets(ctx, memberId, transaction) {
-  for (const { id } of await ctx.db.rows(FIND_EVENTS, { memberId }, transaction)) {
-    await changeSeats(ctx, id, transaction, (seats) => voidTickets(ctx, seats, { holderId: memberId }, transaction));
+/** Releases the seats of a member's tickets, before a cascade deletes the ticket rows. */
+export async function releaseMemberTickets(ctx, memberId, transaction) {
+  // This lock blocks concurrent ticket inserts, whose seats would otherwise stay counted after the cascade.
+  await ctx.db.rows('select from members where id = $memberId for update', { memberId }, transaction);
+  for (const { id } of await ctx.db.rows(FIND_TICKETED_EVENTS, { memberId }, transaction)) {
+    await changeSeats(ctx, id, transaction, (inventory) =>
+      voidTickets(ctx, inventory, { holderId: memberId }, transaction),
+    );
   }
 }

@@ -1,6 +1,6 @@
-import { giveUpTickets, warnOfLostTickets } from './deletion.js';
+import { listDeletionNotices, releaseMemberTickets } from './deletion.js';
 import { defineModels } from './models.js';
-import { confirmTickets } from './notices.js';
+import { sendTicketConfirmation } from './notices.js';
 import { routes } from './routes.js';
 import { exportTickets } from './tickets.js';
 
@@ -8,8 +8,8 @@ import { exportTickets } from './tickets.js';
 export const tickets = {
   defineModels,
   routes,
-  jobs: { confirmTickets },
+  jobs: { sendTicketConfirmation },
   exportData: exportTickets,
-  deletionNotices: warnOfLostTickets,
-  onDelete: giveUpTickets,
+  deletionNotices: listDeletionNotices,
+  onDelete: releaseMemberTickets,
 };

@@ -24,7 +24,7 @@ export function defineModels(sequelize) {
   Ticket.belongsTo(TicketType, { as: 'type', foreignKey: 'ticketTypeId' });
   Ticket.belongsTo(Member, { as: 'holder', foreignKey: 'holderId' });
 
-  // What the presenter needs.
+  // The `whole` scope loads every field that `presentTicket` reads.
   const refundState = sequelize.literal('(select refund_state from orders where orders.id = "Ticket".order_id)');
   Ticket.addScope('whole', {
     attributes: { include: [[refundState, 'refundState']] },

@@ -23,21 +23,21 @@ export async function notifyHolders(ctx, { eventId, job, payload }, transaction)
   await addJobs(ctx, job, payloads, transaction);
 }
 
-/** The confirmation carries each ticket's reference, which gets a guest with a dead phone through the door. */
-export async function confirmTickets(ctx, { ticketIds }) {
+/** Sends one booking's confirmation. It lists the ticket references, so that check-in works without the app. */
+export async function sendTicketConfirmation(ctx, { ticketIds }) {
   const tickets = await ctx.db.rows(READ_BOOKING, { ticketIds });
   if (tickets.length === 0) return;
   const [booking] = tickets;
-  const yours = tickets.length === 1 ? 'Your ticket' : `Your ${tickets.length} tickets`;
+  const ticketsLabel = tickets.length === 1 ? 'Your ticket' : `Your ${tickets.length} tickets`;
   const lines = [
     `You are going to ${booking.title}.`,
     describeWhen(booking),
     booking.mode === 'virtual' ? 'Online' : booking.venueName,
     '',
-    `${yours}, also in Pinfolk under My Tickets:`,
+    `${ticketsLabel}, also in Pinfolk under My Tickets:`,
     ...tickets.map(({ reference, typeName }) => `${formatReference(reference)} (${typeName})`),
     '',
     shareUrl(ctx, booking.eventId),
   ];
-  await sendToContact(ctx, booking, { subject: `${yours} for ${booking.title}`, text: lines.join('\n') });
+  await sendToContact(ctx, booking, { subject: `${ticketsLabel} for ${booking.title}`, text: lines.join('\n') });
 }

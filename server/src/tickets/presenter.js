@@ -1,9 +1,9 @@
 import { presentEventSummary } from '../events/presenter.js';
 
-/** To the buyer, a refund that PayPal has refused is still on its way, since it is retried. */
+/** Maps `refundState` to the buyer's view, in which 'refused' is 'pending' because it is retried. */
 export const presentRefund = (refundState) => (refundState === 'refused' ? 'pending' : (refundState ?? undefined));
 
-/** A ticket as its holder sees it. It needs the `whole` scope. */
+/** Returns the holder's view of `ticket`, which must be loaded with the `whole` scope. */
 export const presentTicket = (ctx, ticket) => ({
   id: ticket.id,
   eventId: ticket.eventId,

@@ -1,15 +1,15 @@
 import { rsvpSchema, ticketsQuery } from '@pinfolk/common/schemas/tickets';
 import { HOUR } from '@pinfolk/common/time';
 import { route } from '../http/route.js';
-import { cancelRsvp, rsvp } from './rsvp.js';
+import { cancelRsvp, createRsvp } from './rsvp.js';
 import { listTickets, readTicket } from './tickets.js';
 
 // Each RSVP sends a confirmation, which may be an SMS that the operator pays for.
-const RSVPS = { name: 'rsvps', count: 120, per: HOUR };
+const RSVP_LIMIT = { name: 'rsvps', count: 120, per: HOUR };
 
 export const routes = [
-  route('POST /events/:id/rsvp', { limit: RSVPS, body: rsvpSchema }, (ctx, { memberId, params, body }) =>
-    rsvp(ctx, memberId, params.id, body),
+  route('POST /events/:id/rsvp', { limit: RSVP_LIMIT, body: rsvpSchema }, (ctx, { memberId, params, body }) =>
+    createRsvp(ctx, { ...body, eventId: params.id, memberId }),
   ),
 
   // A suspended member's tickets stay valid, so they can still be read.

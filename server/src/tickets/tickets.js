@@ -5,7 +5,7 @@ import { cutPage, PAGE_SIZE, readCursor } from '../db/paging.js';
 import { notFound } from '../errors.js';
 import { presentTicket } from './presenter.js';
 
-const position = z.object({ startAt: z.iso.datetime(), id });
+const cursorSchema = z.object({ startAt: z.iso.datetime(), id });
 
 export async function readTicket(ctx, holderId, ticketId, transaction) {
   const ticket = await ctx.models.Ticket.scope('whole').findOne({ where: { id: ticketId, holderId }, transaction });
@@ -13,19 +13,19 @@ export async function readTicket(ctx, holderId, ticketId, transaction) {
   return presentTicket(ctx, ticket);
 }
 
-/** A member's tickets, soonest first, or latest first when only the past is asked for. */
+/** Returns a page of tickets sorted by event start: descending when `when` is 'past', otherwise ascending. */
 export async function listTickets(ctx, holderId, { when, eventId, cursor }) {
-  const [direction, beyond] = when === 'past' ? ['desc', Op.lt] : ['asc', Op.gt];
-  const last = readCursor(cursor, position);
-  const fetched = await ctx.models.Ticket.scope('whole').findAll({
+  const [direction, comparison] = when === 'past' ? ['desc', Op.lt] : ['asc', Op.gt];
+  const lastRow = readCursor(cursor, cursorSchema);
+  const tickets = await ctx.models.Ticket.scope('whole').findAll({
     where: {
       holderId,
       ...(eventId && { eventId }),
       ...(when && { '$event.end_at$': { [when === 'past' ? Op.lte : Op.gt]: ctx.clock.now() } }),
-      ...(last && {
+      ...(lastRow && {
         [Op.or]: [
-          { '$event.start_at$': { [beyond]: last.startAt } },
-          { '$event.start_at$': last.startAt, id: { [beyond]: last.id } },
+          { '$event.start_at$': { [comparison]: lastRow.startAt } },
+          { '$event.start_at$': lastRow.startAt, id: { [comparison]: lastRow.id } },
         ],
       }),
     },
@@ -35,7 +35,7 @@ export async function listTickets(ctx, holderId, { when, eventId, cursor }) {
     ],
     limit: PAGE_SIZE + 1,
   });
-  const { rows, next } = cutPage(fetched, (ticket) => ({ startAt: ticket.event.startAt, id: ticket.id }));
+  const { rows, next } = cutPage(tickets, (ticket) => ({ startAt: ticket.event.startAt, id: ticket.id }));
   return { items: rows.map((ticket) => presentTicket(ctx, ticket)), next };
 }
 

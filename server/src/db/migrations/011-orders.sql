@@ -30,7 +30,8 @@ create table orders (
   payment_state text not null default 'unpaid'
     check (payment_state in ('unpaid', 'capturing', 'pending', 'declined', 'captured')),
   capture_request_id uuid,
-  capture_tried_at timestamptz,
+  capture_attempt_count integer not null default 0,
+  capture_attempted_at timestamptz,
   capture_id text,
 
   refund_state text check (refund_state in ('pending', 'refused', 'refunded')),
@@ -39,18 +40,17 @@ create table orders (
   refund_id text,
   refunded_minor integer not null default 0,
 
-  -- When to ask PayPal about it next, and how often we have. An order that is beyond doubt has no time.
+  -- The reconciliation schedule. check_at is null once the order is settled.
   check_at timestamptz,
-  checks integer not null default 0,
+  check_count integer not null default 0,
 
   constraint paid_means_captured check (status not in ('paid', 'refunded') or payment_state = 'captured')
 );
 create index on orders (event_id);
-create index on orders (buyer_id);
+create index on orders (buyer_id, event_id);
 create index on orders (account_id) where account_id is not null;
 create index on orders (event_id, held_until) where status = 'held';
 create index on orders (check_at) where check_at is not null;
-create index on orders (buyer_id) where payment_state in ('capturing', 'pending');
 create unique index one_hold on orders (buyer_id, event_id) where status = 'held';
 create unique index on orders (paypal_order_id) where paypal_order_id is not null;
 create unique index on orders (capture_id) where capture_id is not null;

@@ -1,0 +1,102 @@
+import { MINUTE, SECOND } from '@pinfolk/common/time';
+
+/** @typedef {{ clientId: string, clientSecret: string }} Credentials */
+
+const TOKEN_EXPIRY_MARGIN_MS = MINUTE;
+
+/** A failed PayPal call. `status` is 0 when no usable response arrived, in which case the call may have taken effect. */
+export class PayPalError extends Error {
+  name = 'PayPalError';
+
+  constructor(status, code, debugId) {
+    super(`PayPal call failed with status ${status} and code ${code}`);
+    Object.assign(this, { status, code, debugId });
+  }
+}
+
+async function fetchJson(url, options) {
+  let response;
+  let body;
+  try {
+    response = await fetch(url, { ...options, redirect: 'error' });
+    body = await response.json();
+  } catch (error) {
+    throw new PayPalError(0, error.cause?.code ?? error.name);
+  }
+  if (response.ok) return body;
+  throw new PayPalError(response.status, body.details?.[0]?.issue ?? body.name ?? body.error, body.debug_id);
+}
+
+/**
+ * Returns PayPal's HTTP layer, which caches one access token per set of credentials.
+ * @param {string} apiUrl
+ * @param {number} timeoutMs Applies to each HTTP request.
+ */
+export function createPayPalTransport(apiUrl, timeoutMs) {
+  const tokenCache = new Map();
+
+  const encodeCredentials = ({ clientId, clientSecret }) =>
+    Buffer.from(`${clientId}:${clientSecret}`).toString('base64');
+
+  const requestToken = (credentials) =>
+    fetchJson(`${apiUrl}/v1/oauth2/token`, {
+      method: 'POST',
+      headers: {
+        authorization: `Basic ${encodeCredentials(credentials)}`,
+        'content-type': 'application/x-www-form-urlencoded',
+      },
+      body: 'grant_type=client_credentials',
+      signal: AbortSignal.timeout(timeoutMs),
+    });
+
+  /** Returns a cached token unless it has expired or equals `rejectedToken`. Concurrent callers share one request. */
+  async function getAccessToken(credentials, rejectedToken) {
+    const cacheKey = encodeCredentials(credentials);
+    let entry = tokenCache.get(cacheKey);
+    if (!entry || entry.expiresAt <= Date.now() || (rejectedToken && entry.token === rejectedToken)) {
+      entry = { response: requestToken(credentials), expiresAt: Infinity };
+      tokenCache.set(cacheKey, entry);
+    }
+    if (entry.token) return entry.token;
+    try {
+      const { access_token: token, expires_in: lifetimeSeconds } = await entry.response;
+      Object.assign(entry, { token, expiresAt: Date.now() + lifetimeSeconds * SECOND - TOKEN_EXPIRY_MARGIN_MS });
+      return token;
+    } catch (error) {
+      tokenCache.delete(cacheKey);
+      throw error;
+    }
+  }
+
+  const sendWithToken = (token, { path, body, requestId }) =>
+    fetchJson(apiUrl + path, {
+      method: body ? 'POST' : 'GET',
+      headers: {
+        authorization: `Bearer ${token}`,
+        'content-type': 'application/json',
+        prefer: 'return=representation',
+        ...(requestId && { 'paypal-request-id': requestId }),
+      },
+      body: JSON.stringify(body),
+      signal: AbortSignal.timeout(timeoutMs),
+    });
+
+  return {
+    requestToken,
+
+    /**
+     * Sends a POST when `request.body` is set, otherwise a GET. After a 401 it retries once with a new token.
+     * @param {Credentials} credentials
+     * @param {{ path: string, body?: object, requestId?: string }} request
+     */
+    async sendRequest(credentials, request) {
+      const token = await getAccessToken(credentials);
+      try {
+        return await sendWithToken(token, request);
+      } catch (error) {
+        if (error.status !== 401) throw error;
+        return sendWithToken(await getAccessToken(credentials, token), request);
+      }
+    },
+  };
+}

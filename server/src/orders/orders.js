@@ -1,0 +1,49 @@
+import { Op } from 'sequelize';
+import { batched } from '../db/batched.js';
+import { PAGE_SIZE } from '../db/paging.js';
+import { notFound } from '../errors.js';
+import { presentOrder } from './presenter.js';
+
+/** Returns a Map from id to plain order, with its `account`. Locks the rows when `transaction` is given. */
+export async function loadOrders({ models: { Order } }, orderIds, transaction) {
+  const orders = await Order.findAll({
+    where: { id: orderIds },
+    include: { association: 'account', attributes: ['clientId', 'secret'] },
+    raw: true,
+    nest: true,
+    lock: transaction && { level: transaction.LOCK.NO_KEY_UPDATE, of: Order },
+    transaction,
+  });
+  return new Map(orders.map((order) => [order.id, order]));
+}
+
+/**
+ * Concurrent calls share one query.
+ * @type {(ctx: object, orderId: string) => Promise<object | undefined>}
+ */
+export const loadOrder = batched(async (ctx, orderIds) => {
+  const orders = await loadOrders(ctx, orderIds);
+  return orderIds.map((orderId) => orders.get(orderId));
+});
+
+/** Throws 404 unless the order exists and belongs to `buyerId`. */
+export async function findOwnOrder(ctx, buyerId, orderId) {
+  const order = await loadOrder(ctx, orderId);
+  if (order?.buyerId !== buyerId) throw notFound('We could not find that order');
+  return order;
+}
+
+/** Returns the buyer's orders that still hold seats, newest first, for the app to resume. */
+export async function listActiveHolds(ctx, buyerId) {
+  const orders = await ctx.models.Order.findAll({
+    where: { buyerId, status: 'held', heldUntil: { [Op.gt]: ctx.clock.now() } },
+    order: [['createdAt', 'desc']],
+    limit: PAGE_SIZE,
+  });
+  return { items: orders.map((order) => presentOrder(ctx, order)) };
+}
+
+export async function exportOrders(ctx, buyerId) {
+  const orders = await ctx.models.Order.findAll({ where: { buyerId }, order: ['createdAt'] });
+  return { orders: orders.map((order) => ({ ...presentOrder(ctx, order), createdAt: order.createdAt })) };
+}

@@ -1,0 +1,35 @@
+import { after, HOUR, MINUTE } from '@pinfolk/common/time';
+import { isPaymentUnsettled, isRefundDue } from './states.js';
+
+export const FIRST_CHECK_DELAY_MS = MINUTE;
+
+// An attempt that appeared to fail is checked for this long, in case PayPal completes it late.
+const FAILED_CAPTURE_WATCH_MS = HOUR;
+
+// Claiming an order schedules its next check, with exponential backoff up to an hour, so a crash loses nothing.
+const CLAIM_DUE_ORDERS = `
+  with due as materialized (
+    select id from orders where check_at <= $now order by check_at limit $batchSize for no key update skip locked)
+  update orders set check_count = check_count + 1,
+    check_at = $now::timestamptz + least(2 ^ least(check_count, 6), 60) * interval '1 minute'
+  from due where orders.id = due.id
+  returning orders.id`;
+
+/** Returns whether the reconciliation sweep must keep checking `order` with PayPal. */
+export function needsCheck(order, now) {
+  if (order.paymentState === 'captured') return isRefundDue(order);
+  if (isPaymentUnsettled(order) || order.status === 'held') return true;
+  return order.captureAttemptedAt !== null && now < after(order.captureAttemptedAt, FAILED_CAPTURE_WATCH_MS);
+}
+
+/** Returns the schedule fields for an order that changed from `previous` to `current`. New work resets the backoff. */
+export function getSchedule(previous, current, now) {
+  if (!needsCheck(current, now)) return { checkAt: null };
+  const hasNewWork = current.paymentState !== previous.paymentState || (isRefundDue(current) && !isRefundDue(previous));
+  return hasNewWork ? { checkAt: after(now, FIRST_CHECK_DELAY_MS), checkCount: 0 } : {};
+}
+
+/** Returns the ids of up to `batchSize` orders whose check is due. Concurrent callers get different orders. */
+export async function claimDueOrders({ db, clock }, batchSize) {
+  return (await db.rows(CLAIM_DUE_ORDERS, { now: clock.now(), batchSize })).map((row) => row.id);
+}

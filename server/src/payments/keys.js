@@ -1,0 +1,65 @@
+import { conflict, invalid, upstreamDown } from '../errors.js';
+import { sealSecret } from './accounts.js';
+import { logPayPalError } from './failures.js';
+
+// The row locks stop a capture or refund from starting between this check and the deletion of the keys.
+const CHECK_KEYS_IN_USE = `
+  select bool_or(in_use) as "isInUse" from (
+    select payment_state in ('capturing', 'pending') or refund_state in ('pending', 'refused')
+      or (orders.status = 'held' and held_until > $now) or (orders.status = 'paid' and end_at > $now) as in_use
+    from orders join events on events.id = event_id
+    where account_id = $accountId for no key update of orders) account_orders`;
+
+const KEYS_IN_USE_MESSAGE =
+  'These keys are still needed for refunds. You can change them once your paid events are over and every refund is done.';
+
+async function lockAccount({ db, models }, organiserId, transaction) {
+  await db.lock(`paypal keys ${organiserId}`, transaction);
+  return models.PayPalAccount.findOne({ where: { organiserId }, lock: true, transaction });
+}
+
+async function deleteAccount({ db, clock }, account, transaction) {
+  const [{ isInUse }] = await db.rows(CHECK_KEYS_IN_USE, { accountId: account.id, now: clock.now() }, transaction);
+  if (isInUse) throw conflict('keys_in_use', KEYS_IN_USE_MESSAGE);
+  await account.destroy({ transaction });
+}
+
+async function assertValidCredentials(ctx, credentials) {
+  const isValid = await ctx.payments.verifyCredentials(credentials).catch((error) => {
+    logPayPalError(ctx, error);
+    throw upstreamDown(
+      'paypal_unavailable',
+      'PayPal is not answering, so we could not check your keys. Try again soon.',
+    );
+  });
+  if (!isValid) throw invalid({ clientSecret: 'PayPal did not accept these keys. Copy both from the same Live app.' });
+}
+
+/**
+ * Verifies and stores an organiser's keys. A new secret for the same `clientId` is always accepted. A different
+ * `clientId` is a different account, so it throws 409 while orders depend on the current one.
+ * @param {import('../gateways/paypal.js').Credentials} credentials
+ */
+export async function connectKeys(ctx, organiserId, credentials) {
+  await assertValidCredentials(ctx, credentials);
+  const { clientId, clientSecret } = credentials;
+  const values = { organiserId, clientId, secret: sealSecret(ctx, clientSecret), connectedAt: ctx.clock.now() };
+
+  await ctx.db.transaction(async (transaction) => {
+    const account = await lockAccount(ctx, organiserId, transaction);
+    if (account?.clientId === clientId) return account.update(values, { transaction });
+    if (account) await deleteAccount(ctx, account, transaction);
+    return ctx.models.PayPalAccount.create(values, { transaction });
+  });
+
+  // A failure is only logged, because the reconciliation sweep settles payments without a webhook.
+  await ctx.payments
+    .registerWebhook(credentials, `${ctx.settings.PUBLIC_URL}/paypal/webhook`)
+    .catch((error) => logPayPalError(ctx, error));
+}
+
+/** Deletes an organiser's keys. Throws 409 while a payment or a possible refund depends on them. */
+export async function disconnectKeys(ctx, organiserId, transaction) {
+  const account = await lockAccount(ctx, organiserId, transaction);
+  if (account) await deleteAccount(ctx, account, transaction);
+}
