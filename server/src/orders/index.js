@@ -1,3 +1,4 @@
+import { commands } from './commands.js';
 import { anonymiseOrders, listDeletionNotices, releaseMemberHolds } from './deletion.js';
 import { defineModels } from './models.js';
 import { sendRefundNotice } from './notices.js';
@@ -11,6 +12,7 @@ export const orders = {
   routes,
   jobs: { sendRefundNotice },
   sweeps: { reconcileDueOrders },
+  commands,
   exportData: exportOrders,
   deletionNotices: listDeletionNotices,
   onDelete: anonymiseOrders,

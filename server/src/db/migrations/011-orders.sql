@@ -66,7 +66,7 @@ create table tickets (
   reference text not null,
   status text not null default 'valid' check (status in ('valid', 'checked_in', 'cancelled')),
   checked_in_at timestamptz,
-  created_at timestamptz not null,
+  created_at timestamptz(3) not null,
   unique (event_id, reference)
 );
 create index on tickets (holder_id, event_id);
