@@ -18,4 +18,7 @@ export const LIMITS = {
   ticketTypes: 20,
   ticketsPerOrder: 10,
   scansPerSync: 500,
+  doorStaff: 50,
+  announcement: 500,
+  announcementsPerDay: 3,
 };

@@ -1,2 +1,12 @@
+import { exportDoorData } from './export.js';
+import { defineModels } from './models.js';
+import { routes } from './routes.js';
+import { deleteExpiredInvitations } from './staff.js';
+
 /** @type {import('../features.js').Feature} */
-export const door = {};
+export const door = {
+  defineModels,
+  routes,
+  sweeps: { deleteExpiredInvitations },
+  exportData: exportDoorData,
+};
