@@ -1,0 +1,117 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { CodeCamera } from '../../components/CodeCamera';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { Body, Footer, Screen } from '../../components/Screen';
+import { space } from '../../constants/theme';
+import { useDoorCounts } from '../../hooks/useDoor';
+import { useScanner } from '../../hooks/useScanner';
+import { isAccessLost } from '../../services/door/sync';
+import { formatNumber } from '../../utils/format';
+import { showToast } from '../../utils/toast';
+import { ManualEntrySheet } from './ManualEntrySheet';
+import { ScannerStatus } from './ScannerStatus';
+import { useScanFlow } from './useScanFlow';
+import { VerdictView } from './VerdictView';
+
+function getCameraHint({ isChecking, isRepeatInView }) {
+  if (isChecking) return 'Checking…';
+  return isRepeatInView ? 'Just scanned. Show the next ticket.' : 'Point at a ticket’s QR code';
+}
+
+function Scanner({ navigation, eventId, scanner }) {
+  const { list, listError, retryList } = scanner;
+  const flow = useScanFlow(scanner.scanCode);
+  const counts = useDoorCounts(eventId).data;
+  const [isTyping, setIsTyping] = useState(false);
+  const progress = counts && `${formatNumber(counts.checkedIn)} of ${formatNumber(counts.sold)} checked in`;
+  // Deactivating rejects when Android has already destroyed the activity.
+  useKeepAwake('scanner', { suppressDeactivateWarnings: true });
+
+  async function handleUndo() {
+    await scanner.undoCheckIn(flow.verdict.text);
+    flow.dismissVerdict();
+    showToast('Check-in undone');
+  }
+
+  return (
+    <Screen>
+      <View aria-hidden={Boolean(flow.verdict)} collapsable={false} style={styles.scanner}>
+        <Header title={list?.title ?? 'Scanner'} subtitle={progress} />
+        <View style={styles.body}>
+          <CodeCamera
+            hint={getCameraHint(flow)}
+            purpose="The camera reads tickets, and records nothing. You can also enter a code or find a guest."
+            onCode={(text) => !isTyping && flow.handleCameraCode(text)}
+          />
+          <ScannerStatus
+            eventId={eventId}
+            list={list}
+            listError={listError}
+            conflictCount={counts?.conflictCount}
+            onRetry={retryList}
+          />
+        </View>
+        <Footer style={styles.footer}>
+          <Button
+            kind="soft"
+            icon="keypad"
+            label="Enter code"
+            busy={flow.isChecking}
+            disabled={flow.isChecking}
+            onPress={() => setIsTyping(true)}
+            style={styles.action}
+          />
+          <Button
+            kind="soft"
+            icon="search"
+            label="Find guest"
+            disabled={flow.isChecking}
+            onPress={() => navigation.navigate('FindGuest', { eventId })}
+            style={styles.action}
+          />
+        </Footer>
+      </View>
+      {isTyping && <ManualEntrySheet onSubmit={flow.submitCode} onClose={() => setIsTyping(false)} />}
+      {flow.verdict && (
+        <VerdictView
+          verdict={flow.verdict}
+          list={list}
+          progress={progress}
+          onDismiss={flow.dismissVerdict}
+          onUndo={handleUndo}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** Opened with `{ eventId }`, by the organiser or their door staff. */
+export function ScannerScreen({ navigation, route }) {
+  const { eventId } = route.params;
+  const scanner = useScanner(eventId);
+
+  if (!isAccessLost(scanner.listError)) return <Scanner navigation={navigation} eventId={eventId} scanner={scanner} />;
+  return (
+    <Screen title="Scanner">
+      <Body>
+        <EmptyState
+          icon="key"
+          title="You cannot scan this event"
+          message="Ask the organiser for a new invitation."
+          action={{ label: 'Go back', onPress: navigation.goBack }}
+        />
+      </Body>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  scanner: { flex: 1 },
+  body: { flex: 1, gap: space.md, padding: space.lg },
+  footer: { flexDirection: 'row' },
+  action: { flex: 1, paddingHorizontal: space.sm },
+});
