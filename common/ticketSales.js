@@ -10,3 +10,5 @@ export function getSalesStatus({ remaining, salesStart, salesEnd }, now) {
   if (salesStart && now < new Date(salesStart)) return 'not_open';
   return 'on_sale';
 }
+
+export const SALES_STATUS_LABELS = { sold_out: 'Sold out', not_open: 'Not on sale yet', closed: 'Sales have closed' };

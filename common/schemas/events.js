@@ -13,15 +13,15 @@ const eventTime = z
   .union([z.iso.datetime({ local: true, offset: true }), z.iso.datetime({ offset: true, precision: -1 })], TIME_MESSAGE)
   .refine((time) => time.startsWith('20'), 'Choose a date in this century');
 
-export const currencyCode = z
+const currencyCode = z
   .string('Choose a currency')
   .trim()
   .toUpperCase()
   .pipe(z.enum(Object.keys(CURRENCIES), 'PayPal does not take that currency. Choose one from the list.'));
 
-export const seatCount = wholeNumber(1, LIMITS.capacity);
+const seatCount = wholeNumber(1, LIMITS.capacity);
 
-export const ticketTypeSchema = z.object({
+const ticketTypeSchema = z.object({
   id: id.nullish(),
   name: text(EVENT_LIMITS.typeName, 'Name this ticket'),
   priceMinor: wholeNumber(0, MAX_PRICE_MINOR),

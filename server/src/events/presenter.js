@@ -10,6 +10,8 @@ export const shareUrl = ({ settings }, eventId) => `${settings.PUBLIC_URL}/e/${e
 
 const sumNumbers = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
+export const countSold = ({ ticketTypes }, seats) => sumNumbers(ticketTypes.map(({ id }) => seats.get(id)?.sold ?? 0));
+
 /** Returns the seats left of each ticket type, in order, and in total. The event's capacity caps both. */
 function countRemaining({ capacity, ticketTypes }, seats) {
   const takenByType = ticketTypes.map((type) => {
@@ -92,6 +94,6 @@ export function presentEvent(ctx, event, { seats, viewerId }) {
     organiser: organiser && !organiser.suspendedAt ? { id: organiser.id, handle: organiser.handle } : undefined,
     ticketTypes: event.ticketTypes.map((type, index) => presentTicketType(event, type, byType[index])),
     mine: isOrganiser,
-    ...(isOrganiser && { coverId: event.coverId, removed: Boolean(event.removedAt) }),
+    ...(isOrganiser && { coverId: event.coverId, sold: countSold(event, seats), removed: Boolean(event.removedAt) }),
   };
 }

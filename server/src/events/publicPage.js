@@ -1,6 +1,6 @@
 import { formatPrice } from '@pinfolk/common/money';
 import { hasVenue, isOnline } from '@pinfolk/common/schemas/events';
-import { getSalesStatus } from '@pinfolk/common/ticketSales';
+import { getSalesStatus, SALES_STATUS_LABELS } from '@pinfolk/common/ticketSales';
 import { html } from '../http/page.js';
 import { readSeats } from '../seats/seats.js';
 import { findVisibleEvent } from './events.js';
@@ -9,7 +9,6 @@ import { describeWhen, formatEventDay, formatEventHours } from './times.js';
 
 const LOCALE = 'en-GB';
 const STATUS_NOTICES = { cancelled: 'This event has been cancelled.', ended: 'This event has ended.' };
-const SALES_LABELS = { sold_out: 'Sold out', not_open: 'Not on sale yet', closed: 'Sales have closed' };
 
 const NOT_FOUND_PAGE = {
   status: 404,
@@ -46,7 +45,8 @@ function renderVenue({ venueName, lat, lng }) {
 }
 
 function renderTicketType(type, now) {
-  const availability = SALES_LABELS[getSalesStatus(type, now)] ?? `${type.remaining.toLocaleString(LOCALE)} left`;
+  const availability =
+    SALES_STATUS_LABELS[getSalesStatus(type, now)] ?? `${type.remaining.toLocaleString(LOCALE)} left`;
   return renderRow(type.name, availability, html`<b>${formatPrice(type.priceMinor, type.currency, LOCALE)}</b>`);
 }
 

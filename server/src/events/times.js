@@ -1,3 +1,4 @@
+import lookUpTimeZone from '@photostructure/tz-lookup';
 import { after, DAY, MINUTE } from '@pinfolk/common/time';
 import { formatZoneName } from '@pinfolk/common/timeZones';
 import { DateTime, IANAZone } from 'luxon';
@@ -9,6 +10,8 @@ const toZonedTime = (instant, tz) => DateTime.fromJSDate(instant, { zone: tz, lo
 
 /** Returns whether `tz` names an IANA zone. A bare offset such as `+01:00` has no clock changes, so it does not count. */
 export const isTimeZone = (tz) => /^[a-z]/i.test(tz) && IANAZone.isValidZone(tz);
+
+export const findTimeZone = ({ lat, lng }) => lookUpTimeZone(lat, lng);
 
 /** Returns the wall-clock time of `instant` in `tz`, such as `2027-03-20T19:00`. */
 export function toWallClock(instant, tz) {

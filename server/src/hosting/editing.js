@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Op } from 'sequelize';
 import { conflict } from '../errors.js';
 import { readEvent } from '../events/events.js';
+import { countSold } from '../events/presenter.js';
 import { swapImages } from '../images/images.js';
 import { buildEventValues } from './eventValues.js';
 import { assertEditable, assertPublishable, assertSalesPreserved, lockOwnEvent } from './guards.js';
@@ -45,7 +46,7 @@ export function updateEvent(ctx, organiserId, eventId, change) {
     await assertSalesPreserved(ctx, { event, seats, values }, transaction);
     if (event.status === 'published') await assertPublishable(ctx, organiserId, values, transaction);
 
-    const hasHolders = [...seats.values()].some(({ sold }) => sold > 0);
+    const hasHolders = countSold(event, seats) > 0;
     if (hasHolders && hasTimeOrVenueChanged(event, values)) await queueChangeNotices(ctx, event, transaction);
 
     const { ticketTypes, ...columns } = values;

@@ -1,10 +1,8 @@
 import { findEventPage } from '../events/paging.js';
-import { presentEvent, presentListedEvent } from '../events/presenter.js';
+import { countSold, presentEvent, presentListedEvent } from '../events/presenter.js';
 import { readSeats } from '../seats/seats.js';
 
 const IS_UPCOMING = `(status = 'draft' or (status = 'published' and end_at > $now))`;
-
-const countSold = ({ ticketTypes }) => ticketTypes.reduce((total, type) => total + type.sold, 0);
 
 /**
  * Returns a page of an organiser's events, each with its `sold` count.
@@ -19,7 +17,10 @@ export async function listHostedEvents(ctx, organiserId, { when, cursor }) {
     cursor,
     descending: isPast,
   });
-  return { items: rows.map((row) => ({ ...presentListedEvent(ctx, row, { seats }), sold: countSold(row) })), next };
+  return {
+    items: rows.map((row) => ({ ...presentListedEvent(ctx, row, { seats }), sold: countSold(row, seats) })),
+    next,
+  };
 }
 
 export async function exportHostedEvents(ctx, organiserId) {
