@@ -1,14 +1,6 @@
 import { formatPrice } from '@pinfolk/common/money';
-import { isOnline } from '@pinfolk/common/schemas/events';
-import { StyleSheet, View } from 'react-native';
-import { corner, space } from '../constants/theme';
-import { formatEventStart } from '../utils/eventTimes';
 import { formatNumber } from '../utils/format';
-import { Card } from './Card';
-import { EventCover } from './EventCover';
-import { Tag } from './Tag';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { EventRowLayout } from './EventRowLayout';
 
 const FEW_SEATS = 10;
 
@@ -33,40 +25,9 @@ function formatSalesSummary({ status, sold, capacity, minPriceMinor, maxPriceMin
   return minPriceMinor === 0 ? `Free to ${formatPrice(maxPriceMinor, currency)}` : `From ${price}`;
 }
 
-/** An event as a card in a list. */
+/** An event as a card in a list, with its price and availability. */
 export function EventRow({ event, onPress }) {
-  const statusTag = getStatusTag(event);
-  const salesSummary = formatSalesSummary(event);
-  const locations = [event.venueName, event.distanceBand, isOnline(event) && 'Online'].filter(Boolean);
-
   return (
-    <Touchable onPress={onPress}>
-      <Card style={styles.card}>
-        <EventCover event={event} style={styles.cover} />
-        <View style={styles.details}>
-          <Text variant="control" tone="accentText" numberOfLines={2}>
-            {formatEventStart(event)}
-          </Text>
-          <Text variant="strong" numberOfLines={2}>
-            {event.title}
-          </Text>
-          <Text variant="caption" tone="faint" numberOfLines={2}>
-            {locations.join(' · ')}
-          </Text>
-          <View style={styles.sales}>
-            {Boolean(salesSummary) && <Text variant="control">{salesSummary}</Text>}
-            {statusTag && <Tag {...statusTag} style={styles.tag} />}
-          </View>
-        </View>
-      </Card>
-    </Touchable>
+    <EventRowLayout event={event} summary={formatSalesSummary(event)} tag={getStatusTag(event)} onPress={onPress} />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: space.md },
-  cover: { width: 84, height: 84, borderRadius: corner.md },
-  details: { flex: 1, gap: 2 },
-  sales: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  tag: { paddingVertical: 1 },
-});

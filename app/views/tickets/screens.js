@@ -1,1 +1,3 @@
-export const ticketsScreens = [];
+import { TicketScreen } from './TicketScreen';
+
+export const ticketsScreens = [{ name: 'Ticket', component: TicketScreen }];

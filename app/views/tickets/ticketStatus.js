@@ -1,0 +1,25 @@
+import { formatDay, formatTime } from '../../utils/format';
+
+const REFUND_DETAILS = {
+  pending: 'Your refund is on its way to your PayPal account.',
+  refunded: 'The money is back in your PayPal account.',
+};
+
+function getCancelledLabel({ event, refund }) {
+  if (event.status === 'cancelled') return 'Event cancelled';
+  if (refund === 'pending') return 'Refund on its way';
+  return refund === 'refunded' ? 'Refunded' : 'Cancelled';
+}
+
+/** Returns the `{ label, mood, icon, detail }` to display for a used or cancelled ticket, and undefined for a valid one. */
+export function describeTicketStatus(ticket) {
+  if (ticket.status === 'checked_in') {
+    const detail = `${formatDay(ticket.checkedInAt)} at ${formatTime(ticket.checkedInAt)}`;
+    return { label: 'Checked in', mood: 'success', icon: 'checkmark-circle', detail };
+  }
+  if (ticket.status === 'cancelled') {
+    const detail = REFUND_DETAILS[ticket.refund] ?? 'This ticket no longer gets you in.';
+    return { label: getCancelledLabel(ticket), mood: 'danger', icon: 'close-circle', detail };
+  }
+  return undefined;
+}
