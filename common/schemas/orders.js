@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { countSeats } from '../orderLines.js';
+import { MINUTE } from '../time.js';
 import { id, optionalText, wholeNumber } from './fields.js';
+
+export const HOLD_DURATION_MS = 10 * MINUTE;
 
 const EMPTY_ORDER_MESSAGE = 'Choose at least one ticket';
 const OVERSIZED_ORDER_MESSAGE = `Choose at most ${LIMITS.ticketsPerOrder} tickets`;

@@ -1,1 +1,7 @@
-export const checkoutScreens = [];
+import { CheckoutScreen } from './CheckoutScreen';
+import { PayPalKeysScreen } from './PayPalKeysScreen';
+
+export const checkoutScreens = [
+  { name: 'Checkout', component: CheckoutScreen },
+  { name: 'PayPalKeys', component: PayPalKeysScreen },
+];

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { getTotalMinor } from '@pinfolk/common/orderLines';
-import { after, before, HOUR, MINUTE } from '@pinfolk/common/time';
+import { HOLD_DURATION_MS } from '@pinfolk/common/schemas/orders';
+import { after, before, HOUR } from '@pinfolk/common/time';
 import { conflict, invalid, tooMany } from '../errors.js';
 import { findPayeeAccount } from '../payments/accounts.js';
 import { createGroupCommit, isAccepted, mapRequests } from '../seats/groupCommit.js';
 import { isPaymentUnsettled } from './states.js';
-
-const HOLD_DURATION_MS = 10 * MINUTE;
 
 // Per buyer and event. It is counted in the group commit, because the shared limiter costs one query per request.
 const MAX_ORDERS_PER_HOUR = 120;

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { EmptyState } from '../../components/EmptyState';
+import { Body } from '../../components/Screen';
+
+const EXPLANATIONS = {
+  cancelled: { icon: 'close-circle', title: 'Event cancelled', message: 'The organiser has called this event off.' },
+  upcoming: { icon: 'time', title: 'Not on sale yet', message: 'The event’s page says when tickets go on sale.' },
+  closed: { icon: 'lock-closed', title: 'Sales have closed', message: 'Tickets for this event are no longer on sale.' },
+  soldOut: {
+    icon: 'ticket',
+    title: 'Sold out',
+    message: 'Every seat is sold or held. Seats that are not paid for come back within 10 minutes.',
+  },
+};
+
+function getReason(event, lines) {
+  if (event.status === 'cancelled') return 'cancelled';
+  if (event.status === 'ended' || lines.every((line) => line.saleState === 'closed')) return 'closed';
+  return event.remaining > 0 && lines.some((line) => line.saleState === 'upcoming') ? 'upcoming' : 'soldOut';
+}
+
+/**
+ * Explains why none of `lines` can be bought.
+ * @param {{ event: object, lines: import('./selection').SelectionLine[] }} props
+ */
+export function SalesUnavailable({ event, lines }) {
+  const navigation = useNavigation();
+  const action = { label: 'Back to the event', kind: 'soft', onPress: navigation.goBack };
+  return (
+    <Body>
+      <EmptyState {...EXPLANATIONS[getReason(event, lines)]} action={action} />
+    </Body>
+  );
+}
