@@ -1,4 +1,11 @@
 import { defineModels } from './models.js';
+import { exportDatingProfile, getDatingDeletionNotices } from './profile.js';
+import { routes } from './routes.js';
 
 /** @type {import('../features.js').Feature} */
-export const dating = { defineModels };
+export const dating = {
+  defineModels,
+  routes,
+  exportData: exportDatingProfile,
+  deletionNotices: getDatingDeletionNotices,
+};

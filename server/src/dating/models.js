@@ -28,7 +28,7 @@ export function defineModels(sequelize) {
     fromId: { type: UUID, primaryKey: true },
     toId: { type: UUID, primaryKey: true },
     liked: BOOLEAN,
-    parted: BOOLEAN,
+    unmatched: BOOLEAN,
     at: DATE,
   });
 }

@@ -1,6 +1,6 @@
 import { isBlocked } from '../blocks/blocks.js';
 import { findConversationBetween } from '../chat/conversations.js';
-import { mayAskOnDating, ownerOfDatingFace } from '../dating/faces.js';
+import { canRequestDatingChat, findProfileOwnerId } from '../dating/faces.js';
 import { notFound } from '../errors.js';
 import { shareGuestList } from '../guests/guests.js';
 import { wasIntroduced } from '../introductions/introductions.js';
@@ -12,14 +12,14 @@ const FIND_PENDING_REQUEST = `
     and source = $source and status = 'pending' and expires_at > $now`;
 
 /** The checks, by source, of whether a viewer has come across a person with no prior contact. */
-const DISCOVERY_CHECKS = { map: [livePinBetween, shareGuestList, wasIntroduced], dating: [mayAskOnDating] };
+const DISCOVERY_CHECKS = { map: [livePinBetween, shareGuestList, wasIntroduced], dating: [canRequestDatingChat] };
 
 /** The same 404 for a person who is hidden, blocked, suspended, deleted or unknown. */
 export const createPersonNotFoundError = () => notFound('This person is no longer available');
 
 /** Returns the member id behind `faceId`, or null for an unknown dating face. Never send it to another member. */
 export const findFaceOwnerId = async (ctx, faceId, source) =>
-  source === 'map' ? faceId : ownerOfDatingFace(ctx, faceId);
+  source === 'map' ? faceId : findProfileOwnerId(ctx, faceId);
 
 /** Returns whether `personId` exists, is not suspended, and has no block with `viewerId`. */
 export async function isReachable(ctx, viewerId, personId, transaction) {

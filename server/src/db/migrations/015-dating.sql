@@ -3,7 +3,7 @@ create table dating_profiles (
   member_id uuid not null unique references members on delete cascade,
   name text not null,
   photo_ids uuid[] not null,
-  bio text not null,
+  bio text,
   birth_date date not null,
   gender text not null,
   interested_in text[] not null,
@@ -15,21 +15,22 @@ create table dating_profiles (
   lng float8 not null,
   place_name text,
   tz text not null,
-  spot cube generated always as (unit_vector(lat, lng)) stored,
+  vector cube generated always as (unit_vector(lat, lng)) stored,
   paused boolean not null,
   created_at timestamptz not null,
   constraint adult_age_range check (18 <= age_min and age_min <= age_max)
 );
-create index on dating_profiles using gist (spot) where not paused;
+create index on dating_profiles using gist (vector) where not paused;
 
--- Two likes that face each other are a match. An unmatch marks both rows `parted`, for good.
+-- Two reciprocal likes are a match. An unmatch permanently sets `unmatched` on the rows in both directions.
 create table swipes (
   from_id uuid references dating_profiles on delete cascade,
   to_id uuid references dating_profiles on delete cascade,
-  liked boolean not null,
-  parted boolean not null default false,
+  -- Null when an unmatch inserted the row: the chat came from a request, and `from_id` never swiped.
+  liked boolean,
+  unmatched boolean not null default false,
   at timestamptz not null,
   primary key (from_id, to_id),
-  constraint not_oneself check (from_id <> to_id)
+  constraint no_self_swipe check (from_id <> to_id)
 );
 create index on swipes (to_id);

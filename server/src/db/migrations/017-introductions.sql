@@ -1,4 +1,4 @@
--- A scanned code: for a short while the viewer may see the person's card and send them a request.
+-- A scanned code: until `expires_at`, `viewer_id` may read the map face of `person_id` and send them a request.
 create table introductions (
   viewer_id uuid references members on delete cascade,
   person_id uuid references members on delete cascade,
