@@ -18,17 +18,18 @@ export const GUEST_TABLES = `
   join members on members.id = holder_id
   join ticket_types on ticket_types.id = ticket_type_id`;
 
-/** The condition of a search in GUEST_TABLES. Its bound values come from `bindGuestSearch`. */
-export const GUEST_MATCHES_SEARCH = `(
-  starts_with(reference, $referencePrefix)
-  or searchable(${GUEST_NAME}) like all (array(select searchable(unnest($wordPatterns::text[])))))`;
+// Wildcards are escaped after `searchable`, which turns their full-width forms into the ASCII ones.
+const WORD_PATTERNS = String.raw`
+  array(select '%' || regexp_replace(searchable(word), '[\\%_]', '\\\&', 'g') || '%' from unnest($words::text[]) word)`;
 
-const escapeLikePattern = (text) => text.replace(/[\\%_]/g, '\\$&');
+/** The condition of a search in GUEST_TABLES. Its bound values come from `bindGuestSearch`. */
+export const GUEST_MATCHES_SEARCH = `
+  (starts_with(reference, $referencePrefix) or searchable(${GUEST_NAME}) like all (${WORD_PATTERNS}))`;
 
 /** Returns the values that match a name containing every word of `query`, or a reference starting with it. */
 export const bindGuestSearch = (query) => ({
   referencePrefix: normaliseReference(query) || null,
-  wordPatterns: query.split(/\s+/, MAX_SEARCH_WORDS).map((word) => `%${escapeLikePattern(word)}%`),
+  words: query.split(/\s+/, MAX_SEARCH_WORDS),
 });
 
 const SEARCH_GUESTS = `
