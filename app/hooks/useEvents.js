@@ -1,9 +1,11 @@
 import { SECOND } from '@pinfolk/common/time';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useRealtimeEvent } from '../components/contexts/RealtimeContext';
 import { useApi } from '../components/contexts/SessionContext';
 import { useOnline } from './useConnection';
 import { useLayerQuery } from './useLayerQuery';
 import { usePagedQuery } from './usePagedQuery';
+import { useRefresh } from './useRefresh';
 
 const REFRESH_INTERVAL_MS = 30 * SECOND;
 
@@ -30,12 +32,13 @@ export const useNearbyEvents = ({ cell, radiusKm, enabled = true }) =>
   });
 
 /** Queries `GET /events` with `params`. Its data is the events of every loaded page. */
-export function useDiscoveredEvents(params) {
+export function useDiscoveredEvents(params, { enabled }) {
   const isOnline = useOnline();
   return usePagedQuery({
     queryKey: ['events', 'discover', params],
     path: '/events',
     params,
+    enabled,
     // While offline, the previous results would remain under filters that they do not match.
     placeholderData: isOnline ? keepPreviousData : undefined,
   });
@@ -50,4 +53,10 @@ export function useJoinUrl(eventId, { enabled }) {
     enabled,
     refetchInterval: REFRESH_INTERVAL_MS,
   });
+}
+
+/** Refetches events and tickets when an event that the member holds a ticket for is changed or cancelled. */
+export function useEventUpdates() {
+  const refresh = useRefresh();
+  useRealtimeEvent('event:update', () => refresh('events', 'tickets'));
 }

@@ -1,5 +1,6 @@
 import { useAlerts } from '../hooks/useAlerts';
 import { useChatUpdates } from '../hooks/useChatUpdates';
+import { useEventUpdates } from '../hooks/useEvents';
 import { useOrderResumption } from '../hooks/useOrderResumption';
 import { usePublishPresence } from '../hooks/usePublishPresence';
 import { useScanSync } from '../hooks/useScanSync';
@@ -9,6 +10,7 @@ import { useTickets } from '../hooks/useTickets';
 export function BackgroundWork() {
   usePublishPresence();
   useChatUpdates();
+  useEventUpdates();
   useOrderResumption();
   useScanSync();
   useAlerts();

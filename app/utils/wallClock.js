@@ -20,6 +20,8 @@ export const addToWallClock = (wallClock, durationMs) =>
 /** Returns the wall-clock time of `instant` in the device's zone. */
 export const getDeviceWallClock = (instant) => format(instant, "yyyy-MM-dd'T'HH:mm");
 
+export const getDeviceDate = (instant) => format(instant, 'yyyy-MM-dd');
+
 /**
  * Returns a function that formats a WallClock in the device's locale.
  * @param {Intl.DateTimeFormatOptions} options

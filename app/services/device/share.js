@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
@@ -7,7 +7,10 @@ import { Platform, Share } from 'react-native';
  * @typedef {object} Share
  * @property {(link: { title: string, url: string }) => Promise<unknown>} shareLink
  * @property {(file: { fileName: string, mimeType: string, content: string }) => Promise<unknown>} shareFile
+ * @property {() => void} deleteSharedFiles Deletes the files that `shareFile` wrote. Sign-out calls it.
  */
+
+const getSharedDirectory = () => new Directory(Paths.cache, 'shared');
 
 /** @type {Share} */
 export const share = {
@@ -19,8 +22,15 @@ export const share = {
 
   // The file stays in the cache directory, because on Android the receiving app may read it after the sheet closes.
   async shareFile({ fileName, mimeType, content }) {
-    const file = new File(Paths.cache, fileName);
+    const directory = getSharedDirectory();
+    directory.create({ idempotent: true });
+    const file = new File(directory, fileName);
     file.write(content);
     await shareAsync(file.uri, { mimeType });
+  },
+
+  deleteSharedFiles() {
+    const directory = getSharedDirectory();
+    if (directory.exists) directory.delete();
   },
 };

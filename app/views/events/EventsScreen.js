@@ -1,3 +1,36 @@
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { Segmented } from '../../components/Segmented';
+import { HostingList } from '../hosting/HostingList';
+import { TicketList } from '../tickets/TicketList';
+import { Discover } from './Discover';
 
-export const EventsScreen = () => <Screen title="Events" />;
+const SECTIONS = [
+  { value: 'discover', label: 'Discover' },
+  { value: 'tickets', label: 'My Tickets' },
+  { value: 'hosting', label: 'Hosting' },
+];
+
+/** The Events tab. Its `section` route param is the `value` of one of `SECTIONS`. */
+export function EventsScreen({ navigation, route }) {
+  const section = route.params?.section ?? 'discover';
+
+  return (
+    <Screen
+      title="Events"
+      actions={<IconButton icon="add" label="New event" onPress={() => navigation.navigate('EventEditor')} />}
+      below={
+        <Segmented
+          label="Events"
+          options={SECTIONS}
+          value={section}
+          onChange={(value) => navigation.setParams({ section: value })}
+        />
+      }
+    >
+      {section === 'discover' && <Discover />}
+      {section === 'tickets' && <TicketList />}
+      {section === 'hosting' && <HostingList />}
+    </Screen>
+  );
+}

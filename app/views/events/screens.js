@@ -1,1 +1,3 @@
-export const eventsScreens = [];
+import { EventScreen } from './EventScreen';
+
+export const eventsScreens = [{ name: 'Event', component: EventScreen, path: 'e/:eventId' }];

@@ -1,1 +1,3 @@
-export const hostingScreens = [];
+import { EventEditorScreen } from './EventEditorScreen';
+
+export const hostingScreens = [{ name: 'EventEditor', component: EventEditorScreen }];

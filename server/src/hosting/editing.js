@@ -4,6 +4,7 @@ import { conflict } from '../errors.js';
 import { readEvent } from '../events/events.js';
 import { countSold } from '../events/presenter.js';
 import { swapImages } from '../images/images.js';
+import { signalEventChanged } from '../seats/seats.js';
 import { buildEventValues } from './eventValues.js';
 import { assertEditable, assertPublishable, assertSalesPreserved, lockOwnEvent } from './guards.js';
 import { hasTimeOrVenueChanged, queueChangeNotices } from './notices.js';
@@ -53,7 +54,7 @@ export function updateEvent(ctx, organiserId, eventId, change) {
     await replaceCover(ctx, event, columns.coverId, transaction);
     await event.update(columns, { transaction });
     await replaceTicketTypes(ctx, eventId, ticketTypes, transaction);
-    ctx.db.afterCommit(transaction, () => ctx.live.signal('eventChanged', { eventId }));
+    signalEventChanged(ctx, eventId, transaction);
     return readEvent(ctx, organiserId, eventId, transaction);
   });
 }

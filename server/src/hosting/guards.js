@@ -1,6 +1,7 @@
 import { conflict, invalid, Refusal } from '../errors.js';
 import { findOwnEvent } from '../events/events.js';
 import { statusOf } from '../events/status.js';
+import { getPayee } from '../payments/accounts.js';
 import { lockSeats } from '../seats/seats.js';
 
 /** Returns a 409 whose message the editor shows beside `field`. */
@@ -21,9 +22,13 @@ export function assertEditable(ctx, event) {
   if (status === 'ended') throw conflict('event_ended', 'This event has ended');
 }
 
-/** Throws unless an event with these values may be public. */
-export async function assertPublishable(ctx, _organiserId, { endAt }, _transaction) {
+/** Throws 400 when `endAt` has passed, and 409 when a ticket type has a price but no PayPal account can be paid. */
+export async function assertPublishable(ctx, organiserId, { endAt, ticketTypes }, transaction) {
   if (endAt <= ctx.clock.now()) throw invalid({ endAt: 'The end must be in the future' });
+  const isPaid = ticketTypes.some((type) => type.priceMinor > 0);
+  if (isPaid && !(await getPayee(ctx, organiserId, transaction))) {
+    throw conflict('no_payee', 'Connect your PayPal account before you sell tickets');
+  }
 }
 
 function assertCoversTakenSeats(field, limit, takenCount) {
@@ -46,8 +51,7 @@ export async function assertSalesPreserved({ db, models }, { event, seats, value
   for (const type of removedTypes) {
     const ticketCount = await models.Ticket.count({ where: { ticketTypeId: type.id }, transaction });
     if (ticketCount > 0 || countTaken(type) > 0) {
-      const message = `${type.name} has bookings, so it cannot be removed. Close its sales instead.`;
-      throw createFieldConflict('type_has_sales', 'ticketTypes', message);
+      throw conflict('type_has_sales', `${type.name} has bookings, so it cannot be removed. Close its sales instead.`);
     }
   }
 

@@ -28,6 +28,7 @@ export async function queueChangeNotices(ctx, event, transaction) {
 export async function sendChangeNotice(ctx, { memberId, eventId, revision }) {
   const event = await ctx.models.Event.findOne({ where: { id: eventId, revision, status: 'published' } });
   if (!event) return;
+  ctx.live.send(memberId, 'event:update', { eventId });
   const locations = [event.venueName, isOnline(event) && 'online'].filter(Boolean);
   const lines = [
     `The time or place of ${event.title} has changed. Your ticket is still valid.`,
@@ -44,6 +45,7 @@ export async function sendChangeNotice(ctx, { memberId, eventId, revision }) {
 export async function sendCancellationNotice(ctx, { memberId, eventId }) {
   const event = await ctx.models.Event.findByPk(eventId);
   if (!event) return;
+  ctx.live.send(memberId, 'event:update', { eventId });
   const tickets = await ctx.models.Ticket.findAll({ where: { eventId, holderId: memberId }, attributes: ['orderId'] });
   const sentences = [
     `${event.title} (${describeWhen(event)}) has been cancelled.`,

@@ -1,6 +1,7 @@
 import { eventChangeSchema, eventSchema, hostedQuery } from '@pinfolk/common/schemas/events';
 import { HOUR } from '@pinfolk/common/time';
 import { route } from '../http/route.js';
+import { cancelEvent } from './cancellation.js';
 import { createEvent, deleteDraft, updateEvent } from './editing.js';
 import { listHostedEvents } from './hostedEvents.js';
 import { readJoinUrl } from './joinUrl.js';
@@ -27,6 +28,8 @@ export const routes = [
   route('DELETE /events/:id', {}, (ctx, { memberId, params }) => deleteDraft(ctx, memberId, params.id)),
 
   route('POST /events/:id/publish', {}, (ctx, { memberId, params }) => publishEvent(ctx, memberId, params.id)),
+
+  route('POST /events/:id/cancel', {}, (ctx, { memberId, params }) => cancelEvent(ctx, memberId, params.id)),
 
   route('GET /events/:id/join-url', {}, (ctx, { memberId, params }) => readJoinUrl(ctx, memberId, params.id)),
 ];
