@@ -1,3 +1,4 @@
+import { SECOND } from '@pinfolk/common/time';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { serverNow } from '../services/serverTime';
 
@@ -14,6 +15,12 @@ export const formatTime = (moment) => clockTime.format(new Date(moment));
 /** "Today", "Yesterday" or "Fri 15 Jan", in the phone's zone. */
 export const formatDay = (moment) =>
   NEAR_DAYS[differenceInCalendarDays(moment, serverNow())] ?? shortDay.format(new Date(moment));
+
+/** Returns `durationMs` as "1:59", rounded up to whole seconds. */
+export function formatCountdown(durationMs) {
+  const totalSeconds = Math.ceil(durationMs / SECOND);
+  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+}
 
 export const formatNumber = (number) => wholeNumber.format(number);
 

@@ -1,14 +1,9 @@
 import { HOLD_DURATION_MS } from '@pinfolk/common/schemas/orders';
-import { SECOND } from '@pinfolk/common/time';
 import { View } from 'react-native';
 import { themedStyles } from '../../components/contexts/ThemeContext';
 import { Text } from '../../components/Text';
 import { corner, space } from '../../constants/theme';
-
-function formatDuration(durationMs) {
-  const totalSeconds = Math.ceil(durationMs / SECOND);
-  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
-}
+import { formatCountdown } from '../../utils/format';
 
 export function HoldCountdown({ remainingMs }) {
   const styles = useStyles();
@@ -21,7 +16,7 @@ export function HoldCountdown({ remainingMs }) {
           Seats held for
         </Text>
         <Text variant="strong" style={styles.time}>
-          {formatDuration(clampedMs)}
+          {formatCountdown(clampedMs)}
         </Text>
       </View>
       <View style={styles.track}>
