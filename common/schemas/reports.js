@@ -27,4 +27,4 @@ export const reportSchema = z.object({
 
 export const suspendSchema = z.object({ removeContent: flag.default(false) });
 
-export const suspensionsQuery = pageQuery.extend({ q: text(40).default('') });
+export const suspensionsQuery = pageQuery.extend({ q: text(100).default('') });
