@@ -165,3 +165,8 @@
   overflow-wrap: anywhere;
   white-space: pre-line;
 }
+
+/* A multiline input on a phone grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -1,1 +1,7 @@
-export const chatScreens = [];
+import { ChatScreen } from './ChatScreen';
+import { EndedChatsScreen } from './EndedChatsScreen';
+
+export const chatScreens = [
+  { name: 'Chat', component: ChatScreen },
+  { name: 'EndedChats', component: EndedChatsScreen },
+];

@@ -1,0 +1,52 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useApi } from '../components/contexts/SessionContext';
+import { addMessages, getCatchUpSeq } from '../utils/thread';
+
+export const getThreadKey = (conversationId) => ['threads', conversationId];
+
+const fetchPage = (api, conversationId, params) => api.get(`/conversations/${conversationId}/messages`, params);
+
+async function fetchMessagesSince(api, conversationId, since) {
+  const messages = [];
+  let cursor;
+  do {
+    const page = await fetchPage(api, conversationId, { since, cursor });
+    messages.push(...page.items);
+    cursor = page.next;
+  } while (cursor);
+  return messages;
+}
+
+/** Returns the query of a `Thread`. The first fetch loads the latest page, and each refetch catches up by `since`. */
+export function useThread(conversationId) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const queryKey = getThreadKey(conversationId);
+
+  async function fetchThread() {
+    const cachedThread = queryClient.getQueryData(queryKey);
+    if (!cachedThread) {
+      const { items, next } = await fetchPage(api, conversationId);
+      return { messages: items, olderCursor: next };
+    }
+    const messages = await fetchMessagesSince(api, conversationId, getCatchUpSeq(cachedThread));
+    // Reads the cache again, because socket events may have updated it during the fetch.
+    return addMessages(queryClient.getQueryData(queryKey), messages);
+  }
+
+  // The functions of utils/thread already preserve the identity of unchanged messages.
+  return useQuery({ queryKey, queryFn: fetchThread, staleTime: 0, structuralSharing: false });
+}
+
+/** Returns a mutation that prepends the page at a `Thread`'s `olderCursor`. */
+export function useLoadOlderMessages(conversationId) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (cursor) => fetchPage(api, conversationId, { cursor }),
+    onSuccess({ items, next }) {
+      const prependPage = (thread) => ({ ...addMessages(thread, items), olderCursor: next });
+      queryClient.setQueryData(getThreadKey(conversationId), prependPage);
+    },
+  });
+}
