@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 const GLYPHS = ['planet', 'leaf', 'flame', 'paw', 'rocket', 'fish', 'flower', 'diamond', 'moon', 'boat', 'telescope'];
 
 /** A photo or, for someone who shows none, a colour and a glyph that derive from their handle. */
-export function Avatar({ handle, photoUrl, size = 48, style }) {
+export function Avatar({ handle, photoUrl, size = 48, style, onPhotoDisplay }) {
   const circle = { width: size, height: size, borderRadius: size / 2, backgroundColor: pickBy(handle, AVATAR_COLOURS) };
 
   return (
@@ -19,6 +19,7 @@ export function Avatar({ handle, photoUrl, size = 48, style }) {
           source={photoUrl}
           recyclingKey={photoUrl}
           cachePolicy="memory"
+          onDisplay={onPhotoDisplay}
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />

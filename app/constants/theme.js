@@ -16,6 +16,8 @@ export const fixed = {
   green: '#0B7A45',
   red: '#C62839',
   here: '#2F7DF6',
+  hereHalo: 'rgba(47, 125, 246, 0.2)',
+  pinShadow: 'rgba(4, 6, 12, 0.35)',
   scrim: 'rgba(4, 6, 12, 0.55)',
 };
 
@@ -53,6 +55,7 @@ export const day = {
     warningSoft: '#FFF0D1',
   },
   sky: ['#4C97D9', '#B7DCEF', '#F3E3C4'],
+  map: { land: '#E8ECEF', water: '#AFDAF2', park: '#CDE8C6', road: '#FFFFFF', label: '#6B7583', radius: '#00C2CB1A' },
   /** A card's surface: a soft shadow by day, a hairline by night. `floating` is the same over a map or a list. */
   raised: { backgroundColor: '#FFFFFF', boxShadow: '0 4px 16px rgba(14, 17, 22, 0.08)' },
   floating: { backgroundColor: '#FFFFFF', boxShadow: '0 6px 20px rgba(14, 17, 22, 0.18)' },
@@ -81,6 +84,7 @@ export const night = {
     warningSoft: '#35270A',
   },
   sky: ['#0B1026', '#1B2735'],
+  map: { land: '#12121B', water: '#0F2340', park: '#14261E', road: '#2A2A3A', label: '#8A8FA3', radius: '#FF3DAD14' },
   raised: { backgroundColor: '#17171F', boxShadow: '0 0 0 1px #2B2B37' },
   floating: { backgroundColor: '#17171F', boxShadow: '0 0 0 1px #2B2B37, 0 6px 20px rgba(0, 0, 0, 0.5)' },
 };

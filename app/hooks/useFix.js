@@ -3,33 +3,28 @@ import { useServices } from '../components/contexts/ServicesContext';
 import { useForeground } from './useConnection';
 
 /**
- * Follows the phone's own position while the app is in front. After a spell in the background the last `fix` is kept
- * for drawing, but is not `fresh` until the phone has confirmed or replaced it.
+ * Watches the device's position while the app is in the foreground. After a period in the background the last `fix` is
+ * kept for rendering, but `isFresh` is false until the device reports a new one.
  */
 export function useFix() {
-  const { location, links } = useServices();
-  const foreground = useForeground();
+  const { location } = useServices();
+  const isForeground = useForeground();
   const [permission, setPermission] = useState();
   const [reading, setReading] = useState({});
-  const allowed = permission === 'granted' || permission === 'approximate';
+  const isPermitted = permission === 'granted' || permission === 'approximate';
 
   useEffect(() => location.onPermission(setPermission), [location]);
 
   useEffect(() => {
-    if (!allowed || !foreground) return undefined;
-    const stop = location.watch((fix) => setReading({ fix, fresh: true }));
+    if (!isPermitted || !isForeground) return undefined;
+    const stopWatching = location.watch((fix) => setReading({ fix, isFresh: true }));
     return () => {
-      stop();
-      setReading(({ fix }) => ({ fix }));
+      stopWatching();
+      setReading(({ fix }) => ({ fix, isFresh: false }));
     };
-  }, [location, allowed, foreground]);
+  }, [location, isPermitted, isForeground]);
 
-  async function requestPermission() {
-    const answer = await location.request();
-    setPermission(answer);
-    // Once refused, the system stops asking, and only its settings can change the answer.
-    if (answer === 'denied' && permission === 'denied') await links.openSettings();
-  }
+  const requestPermission = async () => setPermission(await location.request());
 
-  return { permission, requestPermission, ...(allowed && reading) };
+  return { permission, requestPermission, ...(isPermitted && reading) };
 }

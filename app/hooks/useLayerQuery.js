@@ -3,12 +3,11 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useApi } from '../components/contexts/SessionContext';
 import { KEPT_OFFLINE } from '../services/queryCache';
-import { serverNow } from '../services/serverTime';
 
 const REFRESH_INTERVAL_MS = 30 * SECOND;
 
 /**
- * Queries one map layer. Its data is `{ items, more, fetchedAtMs }`, where `fetchedAtMs` is server time.
+ * Queries one map layer. Its data is `{ items, more, fetchedAtMs }`, where `fetchedAtMs` is device time.
  * `params` is deliberately not part of `queryKey`: the persisted cache holds the latest response only, and so never
  * accumulates a history of positions.
  * @param {{ queryKey: string[], path: string, params: object, enabled: boolean }} options
@@ -20,7 +19,7 @@ export function useLayerQuery({ queryKey, path, params, enabled }) {
     queryKey,
     queryFn: async ({ signal }) => ({
       ...(await api.get(path, params, { signal })),
-      fetchedAtMs: serverNow().getTime(),
+      fetchedAtMs: Date.now(),
     }),
     enabled,
     staleTime: 0,

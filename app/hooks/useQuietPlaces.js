@@ -1,17 +1,17 @@
-import { blockOf } from '../utils/quietPlaces';
+import { snapToBlock } from '../utils/quietPlaces';
 import { useStored } from './useStored';
 
-/** The member's quiet places, which never leave the phone. `places` is undefined until they have been read. */
+/** The member's quiet places, which are stored on the device only. `quietPlaces` is undefined until loaded. */
 export function useQuietPlaces() {
-  const [places, save] = useStored('quietPlaces', []);
-  const without = (block) => places.filter(({ lat, lng }) => lat !== block.lat || lng !== block.lng);
+  const [quietPlaces, saveQuietPlaces] = useStored('quietPlaces', []);
+  const excludeBlock = (block) => quietPlaces.filter(({ lat, lng }) => lat !== block.lat || lng !== block.lng);
 
   return {
-    places,
-    add(name, position) {
-      const block = blockOf(position);
-      return save([...without(block), { name, ...block }]);
+    quietPlaces,
+    addQuietPlace(name, position) {
+      const block = snapToBlock(position);
+      return saveQuietPlaces([...excludeBlock(block), { name, ...block }]);
     },
-    remove: (place) => save(without(place)),
+    removeQuietPlace: (quietPlace) => saveQuietPlaces(excludeBlock(quietPlace)),
   };
 }

@@ -2,7 +2,7 @@ import { useAlerts } from '../hooks/useAlerts';
 import { useChatUpdates } from '../hooks/useChatUpdates';
 import { useEventUpdates } from '../hooks/useEvents';
 import { useOrderResumption } from '../hooks/useOrderResumption';
-import { usePublishPresence } from '../hooks/usePublishPresence';
+import { usePublishPresence } from '../hooks/usePresence';
 import { useScanSync } from '../hooks/useScanSync';
 import { useTickets } from '../hooks/useTickets';
 

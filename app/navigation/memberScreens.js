@@ -7,10 +7,10 @@ import { eventsScreens } from '../views/events/screens';
 import { guestsScreens } from '../views/guests/screens';
 import { hostingScreens } from '../views/hosting/screens';
 import { introductionsScreens } from '../views/introductions/screens';
-import { mapScreens } from '../views/map/screens';
 import { meScreens } from '../views/me/screens';
 import { placesScreens } from '../views/places/screens';
 import { promotionsScreens } from '../views/promotions/screens';
+import { quietPlacesScreens } from '../views/quietPlaces/screens';
 import { safetyScreens } from '../views/safety/screens';
 import { settingsScreens } from '../views/settings/screens';
 import { ticketsScreens } from '../views/tickets/screens';
@@ -28,10 +28,10 @@ export const memberScreens = [
   ...guestsScreens,
   ...hostingScreens,
   ...introductionsScreens,
-  ...mapScreens,
   ...meScreens,
   ...placesScreens,
   ...promotionsScreens,
+  ...quietPlacesScreens,
   ...safetyScreens,
   ...settingsScreens,
   ...ticketsScreens,

@@ -1,21 +1,21 @@
 import { distanceKm, snapToCell } from '@pinfolk/common/geo';
 
 /**
- * Somewhere that a member never appears on the map: a name, and the centre of one block of a fixed grid.
+ * An area in which presence is never published. `lat` and `lng` are the centre of one block of a fixed grid.
  * @typedef {{ name: string, lat: number, lng: number }} QuietPlace
  */
 
-const BLOCK_KM = 0.5;
+const BLOCK_SIZE_KM = 0.5;
 
-// Centre to centre, this takes in the ring of blocks around one, so a home at a block's edge is still well inside.
-const NEIGHBOUR_KM = 0.9;
+// Centre to centre. It includes the adjacent blocks, so a home at the edge of its block still has a margin.
+const MAX_BLOCK_DISTANCE_KM = 0.9;
 
-export const blockOf = (position) => snapToCell(position, BLOCK_KM);
+export const snapToBlock = (position) => snapToCell(position, BLOCK_SIZE_KM);
 
 /**
- * The quiet place that covers a position, if any. It depends on whole blocks alone, so someone who watches where a pin
- * vanishes learns nothing of where in its block the place is.
- * @param {QuietPlace[]} places
+ * Returns the quiet place that covers `position`, if any. The result depends on whole blocks only, so the boundary at
+ * which a pin disappears reveals nothing about where in its block the place is.
+ * @param {QuietPlace[]} quietPlaces
  */
-export const quietPlaceAt = (places, position) =>
-  places.find((place) => distanceKm(place, blockOf(position)) <= NEIGHBOUR_KM);
+export const findQuietPlace = (quietPlaces, position) =>
+  quietPlaces.find((quietPlace) => distanceKm(quietPlace, snapToBlock(position)) <= MAX_BLOCK_DISTANCE_KM);

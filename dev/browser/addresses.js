@@ -15,4 +15,7 @@ export const launchLink = query.get('link');
 /** Whether this page is inside a phone frame, whose parent has the dev panel. */
 export const isFramed = query.has('framed');
 
+/** `?streets=off` skips the WebGL street layer, which takes seconds to render in software. */
+export const showsStreets = query.get('streets') !== 'off';
+
 export const framedPhoneUrl = (phone) => `?${new URLSearchParams({ ...Object.fromEntries(query), phone, framed: '' })}`;

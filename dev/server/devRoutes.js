@@ -6,7 +6,7 @@ import express from 'express';
 import { z } from 'zod';
 import { DEMO_LOGINS } from './demo/logins.js';
 import { runSweeps } from './settle.js';
-import { streetMapRoutes } from './streetMap.js';
+import { createStreetMapRouter } from './streetMap.js';
 
 const QR_READER_FOLDER = dirname(fileURLToPath(import.meta.resolve('zxing-wasm/reader/zxing_reader.wasm')));
 
@@ -27,6 +27,6 @@ export const devRoutes = (ctx, inbox) =>
       await runSweeps(ctx);
       response.json({ now: ctx.clock.now() });
     })
-    .use('/map', streetMapRoutes())
+    .use('/map', createStreetMapRouter())
     .use('/qr-reader', express.static(QR_READER_FOLDER))
     .use(answerError(ctx.log));

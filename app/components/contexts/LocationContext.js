@@ -1,75 +1,82 @@
-import { ROUGH_CELL_KM, snapToCell } from '@pinfolk/common/geo';
+import { snapToCell } from '@pinfolk/common/geo';
+import { getPresenceCell } from '@pinfolk/common/presence';
 import { createContext, use, useState } from 'react';
 import { useFix } from '../../hooks/useFix';
 import { useMe } from '../../hooks/useMe';
 import { useQuietPlaces } from '../../hooks/useQuietPlaces';
 import { useStored } from '../../hooks/useStored';
-import { quietPlaceAt } from '../../utils/quietPlaces';
+import { findQuietPlace } from '../../utils/quietPlaces';
 
 /** @typedef {import('@pinfolk/common/geo').Position} Position */
 
 /**
- * @typedef {object} Whereabouts
+ * @typedef {object} LocationState
  * @property {'starting' | 'undetermined' | 'denied' | 'finding' | 'found'} status
- * @property {Position} [cell] The only position that a request may carry: the searched place, or else `ownCell`.
- * @property {Position} [ownCell] The member's 100 m cell, or their 1 km cell under rough position or in a quiet place.
- * @property {Position} [pinCell] `ownCell`, while it may be published as their pin.
- * @property {Position} [fix] The phone's own reading. It is for drawing, and never leaves the phone.
- * @property {boolean} approximate The phone gives only its approximate position.
- * @property {import('../../utils/quietPlaces').QuietPlace} [quietPlace] The one that the member is in.
+ * @property {Position} [cell] The position to send in requests: the cell of `place` if set, otherwise `ownCell`.
+ * @property {Position} [ownCell] The member's 100 m cell, or their 1 km cell if `isRough`.
+ * @property {Position} [pinCell] `ownCell`, while it may be published as the member's presence.
+ * @property {Position} [fix] The raw device position, for rendering only. It must never be sent in a request.
+ * @property {boolean} isPresenceSuppressed Permission is missing, or the member is in a quiet place.
+ * @property {boolean} isRough The member chose rough position, or is in a quiet place.
+ * @property {boolean} isApproximate The system permission is limited to approximate location.
+ * @property {import('../../utils/quietPlaces').QuietPlace} [quietPlace] The quiet place that covers `fix`.
  * @property {Position & { name: string }} [place] The searched place.
- * @property {(place?: Position & { name: string }) => unknown} showPlace With none, goes back to the member.
- * @property {() => Promise<void>} requestPermission Asks, or opens the phone's settings once it will no longer ask.
+ * @property {(place?: Position & { name: string }) => unknown} showPlace Sets or clears `place`.
+ * @property {() => Promise<void>} requestPermission Shows the system prompt, or opens the system settings.
  */
 
 const LocationContext = createContext(null);
 
-function statusOf(permission, fix) {
+const lacksPermission = (status) => status === 'undetermined' || status === 'denied';
+
+function getStatus(permission, fix) {
   if (!permission) return 'starting';
-  if (permission === 'undetermined' || permission === 'denied') return permission;
+  if (lacksPermission(permission)) return permission;
   return fix ? 'found' : 'finding';
 }
 
-/** A place searched for want of permission is remembered. One searched while waiting gives way to the first fix. */
+/** Without permission the searched place is persisted. Otherwise it lasts until `status` changes, as on a first fix. */
 function useSearchedPlace(status) {
-  const [remembered, remember] = useStored('searchedPlace', null);
-  const [passing, setPassing] = useState();
-  if (passing && passing.status !== status) setPassing(undefined);
+  const [storedPlace, storePlace] = useStored('searchedPlace', null);
+  const [search, setSearch] = useState();
+  if (search && search.status !== status) setSearch(undefined);
 
-  if (status === 'undetermined' || status === 'denied') {
-    return { place: remembered ?? undefined, showPlace: (place) => remember(place ?? null) };
+  if (lacksPermission(status)) {
+    return { place: storedPlace ?? undefined, showPlace: (place) => storePlace(place ?? null) };
   }
-  return { place: passing?.place, showPlace: (place) => setPassing({ place, status }) };
+  return { place: search?.place, showPlace: (place) => setSearch({ place, status }) };
 }
 
 export function LocationProvider({ children }) {
   const { onMap, roughPosition } = useMe();
-  const { places } = useQuietPlaces();
+  const { quietPlaces } = useQuietPlaces();
   const { requestPermission, ...reading } = useFix();
-  // No position is used until it can be checked against the quiet places.
-  const { permission, fix, fresh } = places ? reading : {};
-  const status = statusOf(permission, fix);
+  // A fix is ignored until it can be checked against the quiet places.
+  const { permission, fix, isFresh } = quietPlaces ? reading : {};
+  const status = getStatus(permission, fix);
   const { place, showPlace } = useSearchedPlace(status);
 
-  const quietPlace = fix && quietPlaceAt(places, fix);
-  // The rough cell comes from the fine one, as on the server, so that the two agree at a cell's edge.
-  const ownCell = fix && (roughPosition || quietPlace ? snapToCell(snapToCell(fix), ROUGH_CELL_KM) : snapToCell(fix));
+  const quietPlace = fix && findQuietPlace(quietPlaces, fix);
+  const isRough = roughPosition || Boolean(quietPlace);
+  const ownCell = fix && getPresenceCell(fix, isRough);
 
-  const whereabouts = {
+  const locationState = {
     status,
     cell: place ? snapToCell(place) : ownCell,
     ownCell,
-    pinCell: onMap && fresh && !quietPlace ? ownCell : undefined,
+    pinCell: onMap && isFresh && !quietPlace ? ownCell : undefined,
     fix,
-    approximate: permission === 'approximate',
+    isPresenceSuppressed: lacksPermission(status) || Boolean(quietPlace),
+    isRough,
+    isApproximate: permission === 'approximate',
     quietPlace,
     place,
     showPlace,
     requestPermission,
   };
 
-  return <LocationContext value={whereabouts}>{children}</LocationContext>;
+  return <LocationContext value={locationState}>{children}</LocationContext>;
 }
 
-/** @returns {Whereabouts} */
+/** @returns {LocationState} */
 export const useLocation = () => use(LocationContext);

@@ -1,42 +1,26 @@
 import { KM_PER_DEGREE } from '@pinfolk/common/geo';
 
 /**
- * What a map looks at. As in Google Maps, the world is 256 points wide at zoom 0, and each step doubles it.
+ * The centre and scale of a map. As in Google Maps, the world is `TILE_SIZE * 2 ** zoom` points wide.
  * @typedef {{ lat: number, lng: number, zoom: number }} Camera
  */
 
-export const WORLD_POINTS = 256;
-export const ZOOM = { min: 3, street: 16, max: 19 };
+export const TILE_SIZE = 256;
+export const ZOOM = { min: 3, district: 14, street: 16, max: 19 };
 
-// Web Mercator's square ends here.
-const MAX_LATITUDE = 85.051;
-const RADIANS = Math.PI / 180;
+export const clampZoom = (zoom) => Math.min(ZOOM.max, Math.max(ZOOM.min, zoom));
 
-const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
-const wrap = (lng) => lng - 360 * Math.round(lng / 360);
-const pointsPerDegree = (zoom) => (WORLD_POINTS * 2 ** zoom) / 360;
-const stretch = (lat) => Math.asinh(Math.tan(clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS)) / RADIANS;
-const unstretch = (y) => clamp(Math.atan(Math.sinh(y * RADIANS)) / RADIANS, -MAX_LATITUDE, MAX_LATITUDE);
+export const getPointsPerDegree = (zoom) => (TILE_SIZE * 2 ** zoom) / 360;
 
-export const clampZoom = (zoom) => clamp(zoom, ZOOM.min, ZOOM.max);
+/** Returns the Web Mercator scale at latitude `lat`. */
+export const getPointsPerKm = ({ lat, zoom }) =>
+  getPointsPerDegree(zoom) / (KM_PER_DEGREE * Math.cos((lat * Math.PI) / 180));
 
-/** How many points a position lies to the right of and below a camera's centre, the short way round the world. */
-export const offsetOf = (camera, { lat, lng }) => ({
-  x: wrap(lng - camera.lng) * pointsPerDegree(camera.zoom),
-  y: (stretch(camera.lat) - stretch(lat)) * pointsPerDegree(camera.zoom),
-});
-
-/** The inverse of `offsetOf`. */
-export const positionAt = (camera, { x, y }) => ({
-  lat: unstretch(stretch(camera.lat) - y / pointsPerDegree(camera.zoom)),
-  lng: wrap(camera.lng + x / pointsPerDegree(camera.zoom)),
-});
-
-export const pointsPerKm = ({ lat, zoom }) => pointsPerDegree(zoom) / (KM_PER_DEGREE * Math.cos(lat * RADIANS));
-
-/** The camera that draws a circle on the ground `diameter` points across. */
-export const cameraAround = ({ lat, lng }, radiusKm, diameter) => ({
-  lat,
-  lng,
-  zoom: clampZoom(Math.log2(diameter / (2 * radiusKm * pointsPerKm({ lat, zoom: 0 })))),
-});
+/**
+ * Returns the camera at which a circle of `radiusKm` around the position is `diameterPoints` wide.
+ * @returns {Camera}
+ */
+export function fitCameraToCircle({ lat, lng }, radiusKm, diameterPoints) {
+  const diameterAtZoomZero = 2 * radiusKm * getPointsPerKm({ lat, zoom: 0 });
+  return { lat, lng, zoom: clampZoom(Math.log2(diameterPoints / diameterAtZoomZero)) };
+}

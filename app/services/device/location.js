@@ -1,47 +1,59 @@
 import * as ExpoLocation from 'expo-location';
 import { AppState } from 'react-native';
+import { links } from './links';
 
 /** @typedef {'undetermined' | 'granted' | 'approximate' | 'denied'} LocationPermission */
 
 /**
- * The phone's position, while the app is in the foreground.
+ * Foreground access to the device's position. `onPermission` and `watch` each return an unsubscribe function.
  * @typedef {object} Location
- * @property {() => Promise<LocationPermission>} request Shows the system's question, if it will still ask.
- * @property {(listener: (permission: LocationPermission) => void) => () => void} onPermission Hears the permission now,
- *   and whenever it may have changed, until told to stop.
- * @property {(listener: (fix?: import('@pinfolk/common/geo').Position) => void) => () => void} watch Hears each fix
- *   until told to stop, and `undefined` when the phone cannot get one.
+ * @property {() => Promise<LocationPermission>} request Shows the system prompt, or opens the system settings if the
+ *   prompt can no longer be shown.
+ * @property {(listener: (permission: LocationPermission) => void) => () => void} onPermission Calls `listener` with the
+ *   current permission, and again whenever it may have changed.
+ * @property {(listener: (fix?: import('@pinfolk/common/geo').Position) => void) => () => void} watch Calls `listener`
+ *   with each fix, or with `undefined` if positioning is unavailable.
  */
 
 const WATCH_OPTIONS = {
   accuracy: ExpoLocation.Accuracy.High,
   distanceInterval: 25,
   timeInterval: 10_000,
-  // Android's dialog sends the app to the background, whose return starts a new watch, which would ask again.
+  // Android's dialog backgrounds the app. Returning restarts the watch, which would show the dialog in a loop.
   mayShowUserSettingsDialog: false,
 };
 
-function readPermission({ granted, status, android, ios }) {
+function parsePermission({ granted, status, android, ios }) {
   if (!granted) return status;
   return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'approximate' : 'granted';
 }
 
 /** @type {Location} */
 export const location = {
-  request: async () => readPermission(await ExpoLocation.requestForegroundPermissionsAsync()),
+  async request() {
+    const current = await ExpoLocation.getForegroundPermissionsAsync();
+    if (current.canAskAgain) return parsePermission(await ExpoLocation.requestForegroundPermissionsAsync());
+    await links.openSettings();
+    return parsePermission(current);
+  },
 
   onPermission(listener) {
-    const check = async () => listener(readPermission(await ExpoLocation.getForegroundPermissionsAsync()));
-    check();
-    // It can change only in the phone's settings, and so only while the app is away.
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && check());
+    const checkPermission = async () => listener(parsePermission(await ExpoLocation.getForegroundPermissionsAsync()));
+    checkPermission();
+    // The system settings can change the permission only while the app is inactive.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') checkPermission();
+    });
     return () => subscription.remove();
   },
 
   watch(listener) {
-    const starting = ExpoLocation.watchPositionAsync(WATCH_OPTIONS, ({ coords }) =>
-      listener({ lat: coords.latitude, lng: coords.longitude }),
-    ).catch(() => void listener(undefined));
-    return () => void starting.then((subscription) => subscription?.remove());
+    const handleFix = ({ coords }) => listener({ lat: coords.latitude, lng: coords.longitude });
+    const pendingSubscription = ExpoLocation.watchPositionAsync(WATCH_OPTIONS, handleFix).catch(() => {
+      listener(undefined);
+    });
+    return () => {
+      pendingSubscription.then((subscription) => subscription?.remove());
+    };
   },
 };

@@ -1,19 +1,22 @@
 import { thisPhone } from '../simulatedPhone';
+import { links } from './links';
 
-function follow(listener) {
+function subscribeToConditions(listener) {
   listener(thisPhone.conditions());
   return thisPhone.onConditions(listener);
 }
 
 /**
- * The position and the permission that the dev panel sets.
+ * Reports the position and the permission that are set in the dev panel.
  * @type {import('@pinfolk/app/services/device/location').Location}
  */
 export const location = {
   async request() {
-    if (thisPhone.conditions().permission === 'undetermined') thisPhone.changeConditions({ permission: 'granted' });
+    const { permission } = thisPhone.conditions();
+    if (permission === 'undetermined') thisPhone.changeConditions({ permission: 'granted' });
+    if (permission === 'denied') await links.openSettings();
     return thisPhone.conditions().permission;
   },
-  onPermission: (listener) => follow(({ permission }) => listener(permission)),
-  watch: (listener) => follow(({ hasFix, position }) => listener(hasFix ? position : undefined)),
+  onPermission: (listener) => subscribeToConditions(({ permission }) => listener(permission)),
+  watch: (listener) => subscribeToConditions(({ hasFix, position }) => listener(hasFix ? position : undefined)),
 };

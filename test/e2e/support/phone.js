@@ -26,8 +26,10 @@ function storedState(origin, member, conditions) {
  * @param {object} [member] From `server.signUp()`. With none, the phone starts signed out.
  * @param {{ link?: string, position?: object, permission?: string, hasFix?: boolean, context?: object }} [options]
  *   A link that starts the app, the simulated phone's conditions, and Playwright's context options.
+ * @param {boolean} [options.streets] Renders the street layer under the map's markers, which takes seconds.
  */
-export async function openPhone(browser, server, member, { link, context: contextOptions, ...conditions } = {}) {
+export async function openPhone(browser, server, member, options = {}) {
+  const { link, streets = false, context: contextOptions, ...conditions } = options;
   const signal = await openSignal(server.url);
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
@@ -47,7 +49,8 @@ export async function openPhone(browser, server, member, { link, context: contex
     'console',
     (message) => message.type() === 'error' && !BROWSER_NOISE.test(message.text()) && errors.push(message.text()),
   );
-  await page.goto(`${server.url}/?${new URLSearchParams({ framed: '', api: signal.url, ...(link && { link }) })}`);
+  const query = { framed: '', api: signal.url, streets: streets ? 'on' : 'off', ...(link && { link }) };
+  await page.goto(`${server.url}/?${new URLSearchParams(query)}`);
 
   const byRole = (role) => (name) => page.getByRole(role, { name, exact: true });
 

@@ -1,0 +1,13 @@
+import { useLocation } from '../../components/contexts/LocationContext';
+import { usePickPlace } from '../../hooks/usePickPlace';
+
+/** Returns a function that opens the place picker and centres the map on the selection. */
+export function useSearchPlace() {
+  const pickPlace = usePickPlace();
+  const { showPlace } = useLocation();
+
+  return async function searchPlace() {
+    const place = await pickPlace({ title: 'Search a place' });
+    if (place) await showPlace(place);
+  };
+}
