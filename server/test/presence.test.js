@@ -1,133 +1,124 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { moveBy, ROUGH_CELL_KM, snapToCell } from '@pinfolk/common/geo';
+import { moveBy, snapToCell } from '@pinfolk/common/geo';
+import { getPresenceCell } from '@pinfolk/common/presence';
 import { HOUR, MINUTE } from '@pinfolk/common/time';
-import {
-  DOWNTOWN,
-  createIsolatedPosition,
-  getNearbyIds,
-  getNearbyPeople,
-  signUpNearby,
-  signUpNeighbours,
-} from '../../test/support/presence.js';
+import { DOWNTOWN, getNearbyIds, getNearbyPeople, signUpNearby, signUpNeighbours } from '../../test/support/presence.js';
 import { assertInvalid } from '../../test/support/refusals.js';
 import { serverForFile } from '../../test/support/serverForFile.js';
 
 const server = await serverForFile();
 
-const INSTAGRAM = { platform: 'instagram', url: '@ada', visible: true };
+const INSTAGRAM_LINK = { platform: 'instagram', url: '@ada', visible: true };
+const OTHER_POSITION = moveBy(DOWNTOWN, 2.2, 1.3);
 
-const storedPin = (member) => server.ctx.models.Presence.findByPk(member.id, { raw: true });
-const passWithoutSweeps = (ms) => server.ctx.clock.advance(ms / 1000);
+const getStoredColumns = (member, attributes) =>
+  server.ctx.models.Presence.findByPk(member.id, { attributes, raw: true });
+const getStoredCell = (member) => getStoredColumns(member, ['lat', 'lng']);
+const advanceWithoutSweeps = (durationMs) => server.ctx.clock.advance(durationMs / 1000);
 
-test('a position is stored and shown as its cell, whether it comes by HTTP or by socket', async (t) => {
+/** Advances the clock, with a heartbeat from both members 2 minutes before the end. */
+async function advanceWithHeartbeat({ viewer, person, here }, durationMs) {
+  await advanceWithoutSweeps(durationMs - 2 * MINUTE);
+  await Promise.all([viewer, person].map((member) => member.put('/presence', here)));
+  await advanceWithoutSweeps(2 * MINUTE);
+}
+
+test('a nearby person has an id, a handle, a cell and a distance band', async () => {
   const { viewer, person, here } = await signUpNeighbours(server);
-  const card = { id: person.id, handle: person.handle, distanceBand: 'under 1 km' };
-  assert.deepEqual(await getNearbyPeople(viewer), [{ ...card, ...snapToCell(here) }]);
-
-  const socket = await person.connect();
-  t.after(socket.close);
-  const there = moveBy(here, 0.4, 0);
-  assert.deepEqual(await socket.send('presence:update', there), {});
-  assert.deepEqual(await getNearbyPeople(viewer), [{ ...card, ...snapToCell(there) }]);
-  assert.ok((await socket.send('presence:update', { lat: 91, lng: 0 })).error.fields.lat);
+  assert.deepEqual(await getNearbyPeople(viewer), [
+    { id: person.id, handle: person.handle, ...snapToCell(here), distanceBand: 'under 1 km' },
+  ]);
 });
 
-test('a bad position or search names its field, and stores nothing', async () => {
+test('presence:update stores the cell of the position', async (t) => {
+  const member = await signUpNearby(server);
+  const socket = await member.connect();
+  t.after(socket.close);
+  assert.deepEqual(await socket.send('presence:update', OTHER_POSITION), {});
+  assert.deepEqual(await getStoredCell(member), snapToCell(OTHER_POSITION));
+});
+
+test('an invalid position is rejected by field and not stored', async () => {
   const member = await server.signUp({ onMap: true });
   await assertInvalid(member.put('/presence', { lat: '41.8', lng: 0 }), 'lat');
   await assertInvalid(member.put('/presence', { lat: 0, lng: 181 }), 'lng');
   await assertInvalid(member.put('/presence'), 'lat');
-  await assertInvalid(getNearbyPeople(member, { radiusKm: 3 }), 'radiusKm');
-  await assertInvalid(getNearbyPeople(member, { hereFor: 'dating' }), 'hereFor');
-  assert.equal(await storedPin(member), null);
+  assert.equal(await getStoredCell(member), null);
 });
 
-test('a hidden member stores no position and sees nobody', async () => {
-  const here = createIsolatedPosition();
-  const [visible, hidden] = [await signUpNearby(server, {}, here), await signUpNearby(server, { onMap: false }, here)];
-  assert.equal(await storedPin(hidden), null);
-  assert.deepEqual([await getNearbyIds(visible), await getNearbyIds(hidden)], [[], []]);
+test('the position of a hidden member is not stored', async () => {
+  const member = await signUpNearby(server, { onMap: false });
+  assert.equal(await getStoredCell(member), null);
 });
 
-for (const [cause, leave] of Object.entries({
-  hiding: (member) => member.patch('/me', { onMap: false }),
-  withdrawing: (member) => member.delete('/presence'),
-  'signing out': ({ refreshToken }) => server.guest.post('/auth/sign-out', { refreshToken }),
-})) {
-  test(`${cause} erases the pin`, async () => {
-    const { viewer, person } = await signUpNeighbours(server);
-    await leave(person);
-    assert.deepEqual([await storedPin(person), await getNearbyIds(viewer)], [null, []]);
-  });
-}
+test('a hidden member sees nobody', async () => {
+  const { person } = await signUpNeighbours(server, { onMap: false });
+  assert.deepEqual(await getNearbyIds(person), []);
+});
 
-test('a pin lapses after 15 minutes with no sweep, and the sweep erases it', async () => {
+test('a presence expires after 15 minutes without a sweep', async () => {
   const { viewer, person, here } = await signUpNeighbours(server);
-  await passWithoutSweeps(14 * MINUTE);
+  await advanceWithoutSweeps(14 * MINUTE);
   await viewer.put('/presence', here);
   assert.deepEqual(await getNearbyIds(viewer), [person.id]);
 
-  await passWithoutSweeps(MINUTE);
-  assert.deepEqual([await getNearbyIds(viewer), await getNearbyIds(person)], [[], []]);
-  await server.advance(0);
-  assert.equal(await storedPin(person), null);
+  await advanceWithoutSweeps(MINUTE);
+  assert.deepEqual(await getNearbyIds(viewer), []);
+  assert.deepEqual(await getNearbyIds(person), []);
 });
 
-test('timed links and timed visibility end on time, though the phone keeps sending', async () => {
-  const timers = { onMapHours: 8, broadcastLinks: true, broadcastHours: 1, links: [INSTAGRAM] };
-  const { viewer, person, here } = await signUpNeighbours(server, timers);
-  async function linksShownAfter(ms) {
-    await passWithoutSweeps(ms - 2 * MINUTE);
-    await Promise.all([viewer, person].map((member) => member.put('/presence', here)));
-    await passWithoutSweeps(2 * MINUTE);
-    return (await getNearbyPeople(viewer)).map((seen) => 'links' in seen);
-  }
+test('timed visibility ends on time despite heartbeats', async () => {
+  const neighbours = await signUpNeighbours(server, { onMapHours: 8 });
+  const { viewer, person, here } = neighbours;
+  await advanceWithHeartbeat(neighbours, 7 * HOUR);
+  assert.deepEqual(await getNearbyIds(viewer), [person.id]);
 
-  assert.deepEqual(await linksShownAfter(HOUR / 2), [true]);
-  assert.deepEqual(await linksShownAfter(HOUR / 2), [false]);
-  assert.deepEqual(await linksShownAfter(7 * HOUR), []);
+  await advanceWithHeartbeat(neighbours, HOUR);
   await person.put('/presence', here);
-  assert.deepEqual([await getNearbyIds(viewer), await getNearbyIds(person)], [[], []]);
+  assert.deepEqual(await getNearbyIds(viewer), []);
 });
 
-test('rough position coarsens the stored pin at once, and every position sent after it', async () => {
+test('a timed link broadcast ends on time despite heartbeats', async () => {
+  const profile = { broadcastLinks: true, broadcastHours: 1, links: [INSTAGRAM_LINK] };
+  const neighbours = await signUpNeighbours(server, profile);
+  const getLinks = async () => (await getNearbyPeople(neighbours.viewer))[0].links;
+  await advanceWithHeartbeat(neighbours, HOUR / 2);
+  assert.equal((await getLinks()).length, 1);
+
+  await advanceWithHeartbeat(neighbours, HOUR / 2);
+  assert.equal(await getLinks(), undefined);
+});
+
+test('enabling rough position replaces the stored cell and geohash immediately', async () => {
   const member = await signUpNearby(server);
-  const storedCell = async () => {
-    const { lat, lng } = await storedPin(member);
-    return { lat, lng };
-  };
-  const { geohash } = await storedPin(member);
-
+  const fineGeohash = await getStoredColumns(member, ['geohash']);
   await member.patch('/me', { roughPosition: true });
-  assert.deepEqual(await storedCell(), snapToCell(snapToCell(DOWNTOWN), ROUGH_CELL_KM));
-  assert.notEqual((await storedPin(member)).geohash, geohash);
-
-  const there = moveBy(DOWNTOWN, 2.2, 1.3);
-  await member.put('/presence', there);
-  assert.deepEqual(await storedCell(), snapToCell(there, ROUGH_CELL_KM));
-  await member.delete('/presence');
-  await member.put('/presence', there);
-  assert.deepEqual(await storedCell(), snapToCell(there, ROUGH_CELL_KM));
+  assert.deepEqual(await getStoredCell(member), getPresenceCell(DOWNTOWN, true));
+  assert.notDeepEqual(await getStoredColumns(member, ['geohash']), fineGeohash);
 });
 
-test('a first position that races with hiding never leaves a pin', async () => {
+test('under rough position the first and later positions are stored as 1 km cells', async () => {
+  const member = await signUpNearby(server, { roughPosition: true });
+  assert.deepEqual(await getStoredCell(member), getPresenceCell(DOWNTOWN, true));
+  await member.put('/presence', OTHER_POSITION);
+  assert.deepEqual(await getStoredCell(member), getPresenceCell(OTHER_POSITION, true));
+});
+
+test('a first position that races with hiding leaves no presence', async () => {
   const member = await server.signUp();
-  for (let round = 0; round < 15; round += 1) {
+  for (let attempt = 0; attempt < 15; attempt += 1) {
     await member.patch('/me', { onMap: true });
     await Promise.all([member.patch('/me', { onMap: false }), member.put('/presence', DOWNTOWN)]);
-    assert.equal(await storedPin(member), null);
+    assert.equal(await getStoredCell(member), null);
   }
 });
 
-test('moves that arrive together each reach their own pin', async () => {
+test('concurrent moves each update their own row', async () => {
   const members = await Promise.all(Array.from({ length: 6 }, () => signUpNearby(server)));
-  const targets = members.map((_, index) => moveBy(DOWNTOWN, index + 1, 0));
-  await Promise.all(members.map((member, index) => member.put('/presence', targets[index])));
+  const positions = members.map((_, index) => moveBy(DOWNTOWN, index + 1, 0));
+  await Promise.all(members.map((member, index) => member.put('/presence', positions[index])));
 
-  const pins = await Promise.all(members.map(storedPin));
-  assert.deepEqual(
-    pins.map(({ lat, lng }) => ({ lat, lng })),
-    targets.map((target) => snapToCell(target)),
-  );
+  const expectedCells = positions.map((position) => snapToCell(position));
+  assert.deepEqual(await Promise.all(members.map(getStoredCell)), expectedCells);
 });

@@ -1,7 +1,7 @@
 import { defineModels } from './models.js';
-import { signals } from './openMaps.js';
-import { exportPresence, removeLapsedPins, removePresence } from './presence.js';
+import { exportPresence, removeExpiredPresences, removePresence } from './presence.js';
 import { routes, socketEvents } from './routes.js';
+import { signals } from './signals.js';
 
 /** @type {import('../features.js').Feature} */
 export const presence = {
@@ -9,7 +9,7 @@ export const presence = {
   routes,
   socketEvents,
   signals,
-  sweeps: { removeLapsedPins },
+  sweeps: { removeExpiredPresences },
   exportData: exportPresence,
   onDelete: removePresence,
   onSuspend: removePresence,

@@ -10,7 +10,7 @@ export function defineModels(sequelize) {
     geohash: TEXT,
     updatedAt: DATE,
     card: JSON,
-    rough: BOOLEAN,
+    isRough: BOOLEAN,
     visibleUntil: DATE,
     linksUntil: DATE,
   });

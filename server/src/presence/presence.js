@@ -1,49 +1,53 @@
-import { findSightings } from './nearby.js';
-import { cellColumns, isLiveSql, profileColumns } from './pins.js';
-import { presentWhere } from './presenter.js';
+import { getCellColumns, getProfileColumns, isLiveSql } from './columns.js';
+import { findPresenceForViewers } from './nearby.js';
+import { presentPosition } from './presenter.js';
 
-const DELETE_LAPSED = `
+const DELETE_EXPIRED = `
   delete from presences
-  where member_id in (select member_id from presences pin where not ${isLiveSql('pin')} for update skip locked)
+  where member_id in (select member_id from presences where not ${isLiveSql('presences')} for update skip locked)
   returning member_id as id`;
 
+const PUBLIC_COLUMNS = ['card', 'lat', 'lng'];
+
 export async function removePresence({ db, live, models }, memberId, transaction) {
-  const removed = await models.Presence.destroy({ where: { memberId }, transaction });
-  if (removed > 0) db.afterCommit(transaction, () => live.signal('pinsRemoved', [memberId]));
+  const rowCount = await models.Presence.destroy({ where: { memberId }, transaction });
+  if (rowCount > 0) db.afterCommit(transaction, () => live.signal('presencesRemoved', [memberId]));
 }
 
 export const withdrawPresence = (ctx, memberId) =>
   ctx.db.transaction((transaction) => removePresence(ctx, memberId, transaction));
 
-/** Brings a member's pin into line with their profile, in the transaction that edits it. */
-export async function followProfile(ctx, me, transaction) {
-  if (!me.onMap) return removePresence(ctx, me.id, transaction);
-  const pin = await ctx.models.Presence.findByPk(me.id, { lock: true, transaction });
-  if (!pin) return;
+/** Updates or removes the member's presence to match `profile`, in the `transaction` that edited the profile. */
+export async function followProfile(ctx, profile, transaction) {
+  if (!profile.onMap) return removePresence(ctx, profile.id, transaction);
+  const presence = await ctx.models.Presence.findByPk(profile.id, { lock: true, transaction });
+  if (!presence) return;
 
-  pin.set({ ...profileColumns(me), ...(me.roughPosition && cellColumns(pin, true)) });
-  // An edit that others cannot see must not show as activity.
-  if (['card', 'lat', 'lng'].some((column) => pin.changed(column))) {
-    ctx.db.afterCommit(transaction, () => ctx.live.signal('pinChanged', me.id));
+  presence.set(getProfileColumns(profile));
+  if (profile.roughPosition) presence.set(getCellColumns(presence, true));
+  // A signal for an edit of hidden fields would reveal that the member is active.
+  if (PUBLIC_COLUMNS.some((column) => presence.changed(column))) {
+    ctx.db.afterCommit(transaction, () => ctx.live.signal('presenceChanged', profile.id));
   }
-  await pin.save({ transaction });
+  await presence.save({ transaction });
 }
 
 /**
- * Where a person is, if both they and the viewer are on the map, within the widest radius and not blocked.
+ * Returns the position of `personId`, or null unless both members have a presence, are within the widest radius of each
+ * other and are not blocked.
  * @returns {Promise<{ lat: number, lng: number, distanceBand: string } | null>}
  */
 export async function livePinBetween(ctx, viewerId, personId) {
-  const [sighting] = await findSightings(ctx, personId, [viewerId]);
-  return sighting ? presentWhere(sighting, sighting.from) : null;
+  const [presence] = await findPresenceForViewers(ctx, personId, [viewerId]);
+  return presence ? presentPosition(presence, presence.viewerCell) : null;
 }
 
-/** Takes two members off each other's open maps. Call it once their block has committed. */
-export const announceParted = ({ live }, aId, bId) => live.signal('peopleParted', [aId, bId]);
+/** Removes two members from each other's open maps. Call it after their block has committed. */
+export const announceParted = ({ live }, firstId, secondId) => live.signal('mapFaceBlocked', [firstId, secondId]);
 
-export async function removeLapsedPins({ db, clock, live }) {
-  const ids = (await db.rows(DELETE_LAPSED, { now: clock.now() })).map(({ id }) => id);
-  if (ids.length > 0) live.signal('pinsRemoved', ids);
+export async function removeExpiredPresences({ db, clock, live }) {
+  const memberIds = (await db.rows(DELETE_EXPIRED, { now: clock.now() })).map(({ id }) => id);
+  if (memberIds.length > 0) live.signal('presencesRemoved', memberIds);
 }
 
 export const exportPresence = async ({ models }, memberId) => ({

@@ -1,15 +1,14 @@
 import { distanceBand, distanceKm } from '@pinfolk/common/geo';
 
-/** Where a pin is, for someone whose own cell is `from`. */
-export const presentWhere = (pin, from) => ({
-  lat: pin.lat,
-  lng: pin.lng,
-  distanceBand: distanceBand(distanceKm(from, pin)),
+export const presentPosition = (presence, viewerCell) => ({
+  lat: presence.lat,
+  lng: presence.lng,
+  distanceBand: distanceBand(distanceKm(viewerCell, presence)),
 });
 
-/** A person on the map. Their links go at the moment that the broadcast ends, whether or not a sweep has run. */
-export function presentPerson(pin, from, now) {
-  const person = Object.assign({}, pin.card, presentWhere(pin, from));
-  if (pin.linksUntil && new Date(pin.linksUntil) <= now) delete person.links;
+/** Omits `links` from the moment that `linksUntil` passes, whether or not a sweep has updated the card. */
+export function presentPerson(presence, viewerCell, now) {
+  const person = Object.assign({}, presence.card, presentPosition(presence, viewerCell));
+  if (presence.linksUntil && new Date(presence.linksUntil) <= now) delete person.links;
   return person;
 }

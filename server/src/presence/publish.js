@@ -1,47 +1,47 @@
 import { batched } from '../db/batched.js';
 import { readMe } from '../members/members.js';
-import { cellColumns, isLiveSql, profileColumns } from './pins.js';
+import { getCellColumns, getProfileColumns, isLiveSql } from './columns.js';
 
-// Each move offers a fine cell and a rough one, and the pin takes the one that its member chose. A pin that something
-// else has locked is skipped, so that it cannot hold up the rest.
-const MOVE_PINS = `
-  with free as materialized (
-    select member_id from presences pin
-    where member_id = any($memberIds::uuid[]) and ${isLiveSql('pin')}
+// `$cells` has a fine and a rough cell for each member, and the row's `is_rough` selects one. A locked row is skipped,
+// so that it cannot block the rest of the batch.
+const UPDATE_POSITIONS = `
+  with unlocked as materialized (
+    select member_id from presences
+    where member_id = any($memberIds::uuid[]) and ${isLiveSql('presences')}
     for no key update skip locked
   )
-  update presences pin set lat = move.lat, lng = move.lng, geohash = move.geohash, updated_at = $now
-  from free
-  join json_to_recordset($moves) as move (id uuid, rough boolean, lat float8, lng float8, geohash text)
-    on move.id = free.member_id
-  where pin.member_id = free.member_id and pin.rough = move.rough
-  returning move.id`;
+  update presences set lat = cell.lat, lng = cell.lng, geohash = cell.geohash, updated_at = $now
+  from unlocked
+  join json_to_recordset($cells) as cell (id uuid, "isRough" boolean, lat float8, lng float8, geohash text)
+    on cell.id = unlocked.member_id
+  where presences.member_id = unlocked.member_id and presences.is_rough = cell."isRough"
+  returning cell.id`;
 
-/** Gives whether there was a pin to move. */
-const movePin = batched(async ({ db, clock }, updates) => {
-  const latest = new Map(updates.map(({ memberId, position }) => [memberId, position]));
-  const moves = [...latest].flatMap(([id, position]) =>
-    [false, true].map((rough) => ({ id, rough, ...cellColumns(position, rough) })),
+/** Resolves to whether a live presence was updated. */
+const updatePosition = batched(async ({ db, clock }, updates) => {
+  const latestPositions = new Map(updates.map(({ memberId, position }) => [memberId, position]));
+  const cells = [...latestPositions].flatMap(([id, position]) =>
+    [false, true].map((isRough) => ({ id, isRough, ...getCellColumns(position, isRough) })),
   );
-  const bind = { memberIds: [...latest.keys()], moves: JSON.stringify(moves), now: clock.now() };
-  const moved = new Set((await db.rows(MOVE_PINS, bind)).map(({ id }) => id));
-  return updates.map(({ memberId }) => moved.has(memberId));
+  const bind = { memberIds: [...latestPositions.keys()], cells: JSON.stringify(cells), now: clock.now() };
+  const updatedIds = new Set((await db.rows(UPDATE_POSITIONS, bind)).map(({ id }) => id));
+  return updates.map(({ memberId }) => updatedIds.has(memberId));
 });
 
-const dropPin = (ctx, memberId, position) =>
+const upsertPresence = (ctx, memberId, position) =>
   ctx.db.transaction(async (transaction) => {
     const { Member, Presence } = ctx.models;
-    // An edit of the profile either finishes before this reads it, or waits and then finds the pin.
+    // With this lock, a concurrent profile edit either commits before the read or waits and then finds the new row.
     await Member.findByPk(memberId, { attributes: ['id'], lock: transaction.LOCK.SHARE, transaction });
-    const me = await readMe(ctx, memberId, transaction);
-    if (!me.onMap || me.suspended) return;
-    await Presence.upsert(
-      { memberId, ...cellColumns(position, me.roughPosition), ...profileColumns(me), updatedAt: ctx.clock.now() },
-      { returning: false, transaction },
-    );
+    const profile = await readMe(ctx, memberId, transaction);
+    if (!profile.onMap || profile.suspended) return;
+
+    const columns = { ...getCellColumns(position, profile.roughPosition), ...getProfileColumns(profile) };
+    await Presence.upsert({ memberId, ...columns, updatedAt: ctx.clock.now() }, { returning: false, transaction });
   });
 
-/** Puts a visible member on the map. Nothing is stored of a hidden one. */
+/** Stores the cell of `position` for a visible member. Stores nothing for a hidden member. */
 export async function publishPresence(ctx, memberId, position) {
-  if (!(await movePin(ctx, { memberId, position }))) await dropPin(ctx, memberId, position);
+  const isUpdated = await updatePosition(ctx, { memberId, position });
+  if (!isUpdated) await upsertPresence(ctx, memberId, position);
 }

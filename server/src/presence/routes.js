@@ -5,10 +5,10 @@ import { listNearbyPeople } from './nearby.js';
 import { withdrawPresence } from './presence.js';
 import { publishPresence } from './publish.js';
 
-const publish = (ctx, { memberId, body }) => publishPresence(ctx, memberId, body);
+const handlePosition = (ctx, { memberId, body }) => publishPresence(ctx, memberId, body);
 
 export const routes = [
-  route('PUT /presence', { body: position }, publish),
+  route('PUT /presence', { body: position }, handlePosition),
 
   route('DELETE /presence', {}, (ctx, { memberId }) => withdrawPresence(ctx, memberId)),
 
@@ -17,4 +17,4 @@ export const routes = [
   ),
 ];
 
-export const socketEvents = { 'presence:update': { body: position, handle: publish } };
+export const socketEvents = { 'presence:update': { body: position, handle: handlePosition } };
