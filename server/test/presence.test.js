@@ -3,7 +3,13 @@ import { test } from 'node:test';
 import { moveBy, snapToCell } from '@pinfolk/common/geo';
 import { getPresenceCell } from '@pinfolk/common/presence';
 import { HOUR, MINUTE } from '@pinfolk/common/time';
-import { DOWNTOWN, getNearbyIds, getNearbyPeople, signUpNearby, signUpNeighbours } from '../../test/support/presence.js';
+import {
+  DOWNTOWN,
+  getNearbyIds,
+  getNearbyPeople,
+  signUpNearby,
+  signUpNeighbours,
+} from '../../test/support/presence.js';
 import { assertInvalid } from '../../test/support/refusals.js';
 import { serverForFile } from '../../test/support/serverForFile.js';
 

@@ -9,7 +9,12 @@ export const LAYER_CHIPS_HEIGHT = TOUCH + 2 * space.sm;
 /** @param {{ filters: ReturnType<typeof import('./useMapFilters').useMapFilters> }} props */
 export function LayerChips({ filters: { layers, toggleLayer, hereFor } }) {
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.row} contentContainerStyle={styles.chips}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.chips}
+    >
       {Object.entries(LAYERS).map(([layer, { label, icon }]) => (
         <Chip
           key={layer}

@@ -14,7 +14,13 @@ function TimedSwitchRow({ isOn, endsAt, offText, onSwitchOn, onSwitchOff, ...row
   const timeLeft = useTimeLeft(endsAt);
   const onText = timeLeft ? `${timeLeft} left` : 'Until you switch it off';
   return (
-    <SwitchRow sends value={isOn} subtitle={isOn ? onText : offText} onChange={isOn ? onSwitchOff : onSwitchOn} {...row} />
+    <SwitchRow
+      sends
+      value={isOn}
+      subtitle={isOn ? onText : offText}
+      onChange={isOn ? onSwitchOff : onSwitchOn}
+      {...row}
+    />
   );
 }
 
@@ -35,7 +41,11 @@ export function VisibilitySheet({ onClose }) {
       <Text role="heading" variant="heading">
         Being seen
       </Text>
-      {isPresenceSuppressed && (<Notice icon="eye-off">{quietPlace ? 'Nobody sees you while you are in a quiet place.' : 'Nobody sees you while location is off.'}</Notice>)}
+      {isPresenceSuppressed && (
+        <Notice icon="eye-off">
+          {quietPlace ? 'Nobody sees you while you are in a quiet place.' : 'Nobody sees you while location is off.'}
+        </Notice>
+      )}
       <View>
         <TimedSwitchRow
           icon="eye"

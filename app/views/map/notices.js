@@ -24,7 +24,8 @@ export function getPeopleNotice(location, { isVisible, goVisible }) {
     const action = { label: 'Back to me', onPress: () => showPlace() };
     return { icon: 'people', text: 'People show only around you.', action };
   }
-  if (quietPlace) return { icon: 'home', text: `Quiet place: ${quietPlace.name}. You see nobody, and nobody sees you.` };
+  if (quietPlace)
+    return { icon: 'home', text: `Quiet place: ${quietPlace.name}. You see nobody, and nobody sees you.` };
   if (!isVisible) {
     const action = { label: 'Go visible', onPress: goVisible, sends: true };
     return { icon: 'eye-off', text: 'You see people only while they can see you.', action };

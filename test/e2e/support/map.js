@@ -8,3 +8,13 @@ export async function openFromMapList(phone, name) {
   if ((await toggle.getAttribute('aria-label')) === 'Show as a list') await toggle.click();
   await phone.getByRole('button', { name }).click();
 }
+
+/** Returns an array that receives each `{ lat, lng }` that `phone` sends from now on, in a query string or a body. */
+export function recordSentPositions(phone) {
+  const positions = [];
+  phone.on('request', (request) => {
+    const { lat, lng } = { ...Object.fromEntries(new URL(request.url()).searchParams), ...request.postDataJSON() };
+    if (lat !== undefined) positions.push({ lat: Number(lat), lng: Number(lng) });
+  });
+  return positions;
+}
