@@ -1,3 +1,4 @@
+import { getFaceName } from '@pinfolk/common/faces';
 import { formatPinLabel } from '../../utils/eventTimes';
 import { describeItems, getItemLayers } from './layers';
 import { ClusterPin, EventPin, OwnPositionPin, PersonPin, PromotionPin, SearchedPlacePin } from './Pins';
@@ -9,7 +10,7 @@ const Z_INDEX = { referencePoint: 0, item: 1, cluster: 2 };
 const MARKER_BUILDERS = {
   people: (person) => ({
     key: `${person.id}:${person.photoUrl}`,
-    label: person.displayName ?? person.handle,
+    label: getFaceName(person),
     renderContent: (redraw) => <PersonPin person={person} onPhotoDisplay={redraw} />,
   }),
   events: (event) => ({

@@ -4,7 +4,7 @@ import { revokeReveals } from '../chat/reveal.js';
 import { findNewestFirstPage } from '../db/newestFirst.js';
 import { invalid, notFound } from '../errors.js';
 import { createPersonNotFoundError, findFaceOwnerId } from '../people/grounds.js';
-import { announceParted } from '../presence/presence.js';
+import { signalMapBlock } from '../presence/presence.js';
 import { consumeDailyQuota } from '../requests/dailyQuota.js';
 import { whereBetween } from '../requests/filters.js';
 import { lockPair } from '../requests/pairs.js';
@@ -25,7 +25,7 @@ async function disconnectPair(ctx, { memberIds, source }, transaction) {
   );
   const conversation = await findConversationBetween(ctx, { memberIds, source }, transaction);
   if (conversation) notifyConversationEnded(ctx, conversation, transaction);
-  if (source === 'map') ctx.db.afterCommit(transaction, () => announceParted(ctx, ...memberIds));
+  if (source === 'map') ctx.db.afterCommit(transaction, () => signalMapBlock(ctx, ...memberIds));
 }
 
 /** Blocks the member behind the face `targetId`. Idempotent, and needs no ground. */

@@ -4,7 +4,7 @@ import { canRequestDatingChat, findProfileOwnerId } from '../dating/faces.js';
 import { notFound } from '../errors.js';
 import { shareGuestList } from '../guests/guests.js';
 import { wasIntroduced } from '../introductions/introductions.js';
-import { livePinBetween } from '../presence/presence.js';
+import { findVisiblePosition } from '../presence/presence.js';
 
 const FIND_PENDING_REQUEST = `
   select id from chat_requests
@@ -12,7 +12,7 @@ const FIND_PENDING_REQUEST = `
     and source = $source and status = 'pending' and expires_at > $now`;
 
 /** The checks, by source, of whether a viewer has come across a person with no prior contact. */
-const DISCOVERY_CHECKS = { map: [livePinBetween, shareGuestList, wasIntroduced], dating: [canRequestDatingChat] };
+const DISCOVERY_CHECKS = { map: [findVisiblePosition, shareGuestList, wasIntroduced], dating: [canRequestDatingChat] };
 
 /** The same 404 for a person who is hidden, blocked, suspended, deleted or unknown. */
 export const createPersonNotFoundError = () => notFound('This person is no longer available');

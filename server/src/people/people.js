@@ -1,6 +1,6 @@
 import { findPeerFace } from '../chat/peers.js';
 import { findReveal } from '../chat/reveal.js';
-import { livePinBetween } from '../presence/presence.js';
+import { findVisiblePosition } from '../presence/presence.js';
 import { createPersonNotFoundError, hasGround } from './grounds.js';
 
 /** Returns the `source` face of member `personId` as `viewerId` sees it, or undefined without a ground. */
@@ -14,5 +14,5 @@ export async function findVisibleFace(ctx, { viewerId, personId, source }) {
 export async function readPerson(ctx, viewerId, personId) {
   const face = await findVisibleFace(ctx, { viewerId, personId, source: 'map' });
   if (!face) throw createPersonNotFoundError();
-  return { ...face, ...(await livePinBetween(ctx, viewerId, personId)) };
+  return { ...face, ...(await findVisiblePosition(ctx, viewerId, personId)) };
 }

@@ -18,7 +18,7 @@ export const withdrawPresence = (ctx, memberId) =>
   ctx.db.transaction((transaction) => removePresence(ctx, memberId, transaction));
 
 /** Updates or removes the member's presence to match `profile`, in the `transaction` that edited the profile. */
-export async function followProfile(ctx, profile, transaction) {
+export async function syncPresenceWithProfile(ctx, profile, transaction) {
   if (!profile.onMap) return removePresence(ctx, profile.id, transaction);
   const presence = await ctx.models.Presence.findByPk(profile.id, { lock: true, transaction });
   if (!presence) return;
@@ -37,13 +37,13 @@ export async function followProfile(ctx, profile, transaction) {
  * other and are not blocked.
  * @returns {Promise<{ lat: number, lng: number, distanceBand: string } | null>}
  */
-export async function livePinBetween(ctx, viewerId, personId) {
+export async function findVisiblePosition(ctx, viewerId, personId) {
   const [presence] = await findPresenceForViewers(ctx, personId, [viewerId]);
   return presence ? presentPosition(presence, presence.viewerCell) : null;
 }
 
 /** Removes two members from each other's open maps. Call it after their block has committed. */
-export const announceParted = ({ live }, firstId, secondId) => live.signal('mapFaceBlocked', [firstId, secondId]);
+export const signalMapBlock = ({ live }, firstId, secondId) => live.signal('mapFaceBlocked', [firstId, secondId]);
 
 export async function removeExpiredPresences({ db, clock, live }) {
   const memberIds = (await db.rows(DELETE_EXPIRED, { now: clock.now() })).map(({ id }) => id);

@@ -2,7 +2,7 @@ import { after, HOUR } from '@pinfolk/common/time';
 import { Op } from 'sequelize';
 import { readdressImage, swapImages } from '../images/images.js';
 import { readMe } from '../members/members.js';
-import { followProfile } from '../presence/presence.js';
+import { syncPresenceWithProfile } from '../presence/presence.js';
 
 /** When a timed switch goes off by itself. With no `hours` given, a timer that is running keeps running. */
 function timerEnd({ clock }, { on, hours, current }) {
@@ -50,7 +50,7 @@ export async function applyProfileChange(ctx, memberId, change, transaction) {
   );
 
   const me = await readMe(ctx, memberId, transaction);
-  await followProfile(ctx, me, transaction);
+  await syncPresenceWithProfile(ctx, me, transaction);
   return me;
 }
 
