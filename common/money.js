@@ -67,13 +67,23 @@ const NOTATIONS = [
 // In a currency with decimals, `1.250` could mean 1250 or 1.25.
 const AMBIGUOUS_SEPARATOR = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
+/** Removes each of `affixes` from either end of `text`. One in the middle stays, so `12€50` is not read as 1250. */
+function stripAffixes(text, affixes) {
+  let rest = text.trim();
+  for (const affix of affixes) {
+    if (rest.startsWith(affix)) rest = rest.slice(affix.length).trim();
+    if (rest.endsWith(affix)) rest = rest.slice(0, -affix.length).trim();
+  }
+  return rest;
+}
+
 /**
  * Parses a typed price (`19.99`, `19,99`, `€1.250,00`) into minor units, without floating-point arithmetic.
  * @returns {{ priceMinor: number } | { error: string }} `error` is a message for the member.
  */
 export function parsePrice(input, currency) {
   const { symbol, decimals } = CURRENCIES[currency];
-  const number = input.normalize('NFKC').toUpperCase().replace(currency, '').replace(symbol.toUpperCase(), '').trim();
+  const number = stripAffixes(input.normalize('NFKC').toUpperCase(), [currency, symbol.toUpperCase()]);
   if (number === 'FREE') return { priceMinor: 0 };
   const match = NOTATIONS.map((notation) => notation.exec(number)).find(Boolean);
   if (!match) return { error: `Enter a price in ${currency}, such as ${toDecimal(1250, currency)}, or 0 for free` };
