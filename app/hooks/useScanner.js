@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useAccount, useSession } from '../components/contexts/SessionContext';
 import { loadDoorList } from '../services/door/listStore';
 import { createScanner } from '../services/door/scanner';
-import { refreshDoorList } from '../services/door/sync';
+import { isAccessLost, refreshDoorList } from '../services/door/sync';
 import { useRefresh } from './useRefresh';
 
 const getListKey = (eventId) => ['doorList', eventId];
@@ -53,9 +53,15 @@ export function useScanner(eventId) {
     ...useDoorList(eventId),
 
     async scanCode(text) {
-      const verdict = await scanner.scanCode(text);
-      if (!verdict.offline) refresh('door');
-      return verdict;
+      try {
+        const verdict = await scanner.scanCode(text);
+        if (!verdict.offline) refresh('door');
+        return verdict;
+      } catch (error) {
+        // The refresh is refused too, which deletes the saved list and closes the scanner.
+        if (isAccessLost(error)) refresh('doorListRefresh');
+        throw error;
+      }
     },
 
     async undoCheckIn(text) {

@@ -6,8 +6,10 @@ import { findListTicket, scanOffline } from './offlineScan';
 import { getScanLog, isWaiting } from './scanLog';
 import { syncWaitingScans } from './sync';
 
-// With a saved list to fall back on, a guest waits no longer than this for the server.
-const SERVER_TIMEOUT_MS = 1500;
+// How long the server has before the saved list decides. An unlisted code may be a ticket that was just bought, which
+// only the server can admit, so it waits longer.
+const LISTED_CODE_TIMEOUT_MS = 1500;
+const UNLISTED_CODE_TIMEOUT_MS = 6000;
 
 const isServerUnavailable = (error) => error.status === 0 || error.status >= 500;
 
@@ -34,15 +36,16 @@ export function createScanner({ session, storage, eventId, getList }) {
     const code = parseReference(text) ?? text.trim();
     const digest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, `${eventId}:${code}`);
     const hash = digest.slice(0, DOOR_HASH_LENGTH);
-    const codeHash = findListTicket(getList(), hash)?.codeHash ?? hash;
+    const listTicket = findListTicket(getList(), hash);
+    const codeHash = listTicket?.codeHash ?? hash;
     const loggedScans = (await scanLog.readScans()).filter((scan) => scan.codeHash === codeHash);
-    return { code, codeHash, loggedScans };
+    return { code, codeHash, loggedScans, isListed: Boolean(listTicket) };
   }
 
-  async function scanOnline({ code, hash, scanId }) {
+  async function scanOnline({ code, hash, scanId }, timeoutMs) {
     unconfirmedScanIds.set(hash, scanId);
     const request = session.api.post(`/events/${eventId}/check-ins`, { code, scanId });
-    const verdict = await (getList() ? withTimeout(request, SERVER_TIMEOUT_MS) : request);
+    const verdict = await withTimeout(request, timeoutMs);
     unconfirmedScanIds.delete(hash);
     if (verdict.checkedInAt) await scanLog.addScan({ eventId, scanId, codeHash: hash, scannedAt: verdict.checkedInAt });
     return verdict;
@@ -54,14 +57,14 @@ export function createScanner({ session, storage, eventId, getList }) {
      * @returns {Promise<import('./offlineScan').Verdict>} Rejects when there is neither a server nor a saved list.
      */
     async scanCode(text) {
-      const { code, codeHash, loggedScans } = await identifyCode(text);
+      const { code, codeHash, loggedScans, isListed } = await identifyCode(text);
       const scan = { code, hash: codeHash, scanId: unconfirmedScanIds.get(codeHash) ?? randomUUID() };
 
       // The server does not know of a waiting scan, and would admit its ticket a second time.
       const shouldAskServer = !getList() || (onlineManager.isOnline() && !loggedScans.some(isWaiting));
       if (shouldAskServer) {
         try {
-          return await scanOnline(scan);
+          return await scanOnline(scan, isListed ? LISTED_CODE_TIMEOUT_MS : UNLISTED_CODE_TIMEOUT_MS);
         } catch (error) {
           if (!getList() || !isServerUnavailable(error)) throw error;
           session.checkConnection();
