@@ -44,7 +44,7 @@ export async function createServer(surroundings) {
 
   const ctx = { ...surroundings, features, db, models: db.sequelize.models, keys: createKeyring(SECRET_KEYS) };
   ctx.limiter = createLimiter(ctx);
-  ctx.live = createLive(ctx, authenticate);
+  ctx.live = await createLive(ctx, authenticate);
   const api = createApi(ctx, authenticate);
   const worker = await startWorker(ctx);
   const httpServer = http.createServer();

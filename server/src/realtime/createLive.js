@@ -1,8 +1,6 @@
 import { LIMITS } from '@pinfolk/common/limits';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
-import { openPool } from '../db/pool.js';
-import { createRelay } from './relay.js';
+import { openRelay } from './relay.js';
 import { serveSockets } from './serveSockets.js';
 
 /**
@@ -17,37 +15,43 @@ import { serveSockets } from './serveSockets.js';
  * @property {() => Promise<void>} close Closes the attached HTTP server too, once its requests are answered.
  */
 
-/** @returns {Live} */
-export function createLive(ctx, authenticate) {
-  const pool = openPool(ctx, 2);
-  const report = (error) => ctx.log.error({ error }, 'live update failed');
-  const io = new Server({
-    transports: ['websocket'],
-    serveClient: false,
-    maxHttpBufferSize: LIMITS.jsonBytes,
-    adapter: createAdapter(pool, { payloadThreshold: 7900, errorHandler: report }),
-  });
+/** @returns {Promise<Live>} */
+export async function createLive(ctx, authenticate) {
+  const io = new Server({ transports: ['websocket'], serveClient: false, maxHttpBufferSize: LIMITS.jsonBytes });
   serveSockets(ctx, io, authenticate);
 
-  const signalTables = [
+  const handlerTables = [
     {
-      send: (_ctx, [room, event, payload]) => io.local.to(room).emit(event, payload),
-      disconnect: (_ctx, room) => io.local.in(room).disconnectSockets(true),
+      send: (_ctx, [room, event, payload]) => io.to(room).emit(event, payload),
+      disconnect: (_ctx, room) => io.in(room).disconnectSockets(true),
     },
     ...ctx.features.flatMap((feature) => feature.signals ?? []),
   ];
-  const handleSignal = async (name, payload) => Promise.all(signalTables.map((table) => table[name]?.(ctx, payload)));
-  const signal = createRelay(ctx, io, (name, payload) => handleSignal(name, payload).catch(report));
+
+  async function handleSignal(name, payload) {
+    try {
+      await Promise.all(handlerTables.map((handlers) => handlers[name]?.(ctx, payload)));
+    } catch (error) {
+      ctx.log.error({ signal: name, error }, 'signal handler failed');
+    }
+  }
+
+  // A client whose transport closes reconnects, authenticates again and fetches what it missed.
+  function closeTransports() {
+    for (const socket of io.sockets.sockets.values()) socket.conn.close();
+  }
+
+  const relay = await openRelay(ctx, { onSignal: handleSignal, onSignalsLost: closeTransports });
 
   return {
-    signal,
-    send: (room, event, payload) => signal('send', [room, event, payload]),
-    disconnect: (room) => signal('disconnect', room),
+    signal: relay.sendSignal,
+    send: (room, event, payload) => relay.sendSignal('send', [room, event, payload]),
+    disconnect: (room) => relay.sendSignal('disconnect', room),
     socketsHere: (room) => [...(io.sockets.adapter.rooms.get(room) ?? [])].map((id) => io.sockets.sockets.get(id)),
     attach: (server) => io.attach(server),
     async close() {
       await io.close();
-      await pool.end();
+      await relay.close();
     },
   };
 }

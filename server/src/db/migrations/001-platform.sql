@@ -18,10 +18,3 @@ create unlogged table rate_limits (
   points integer not null default 0,
   expire bigint
 );
-
--- Where socket.io's adapter leaves a sealed batch that is too large for NOTIFY.
-create unlogged table socket_io_attachments (
-  id bigserial unique,
-  created_at timestamptz default now(),
-  payload bytea
-);
