@@ -1,1 +1,3 @@
-export const guestsScreens = [];
+import { GuestsScreen } from './GuestsScreen';
+
+export const guestsScreens = [{ name: 'Guests', component: GuestsScreen }];
