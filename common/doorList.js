@@ -14,7 +14,9 @@ import { normaliseReference, REFERENCE_ALPHABET, REFERENCE_LENGTH } from './tick
  * @property {Date} [checkedInAt]
  */
 
-const STATUSES = ['valid', 'checked_in', 'cancelled'];
+/** What a row's `statusIndex` indexes. */
+export const LIST_STATUSES = ['valid', 'checked_in', 'cancelled'];
+
 const REFERENCE_PATTERN = new RegExp(`^[${REFERENCE_ALPHABET}]{${REFERENCE_LENGTH}}$`);
 
 /** A list hash is this many leading hex digits of the SHA-256 of `${eventId}:${value}`. */
@@ -29,17 +31,11 @@ export function parseReference(text) {
   return REFERENCE_PATTERN.test(reference) ? reference : undefined;
 }
 
-/** @type {(ticket: DoorListTicket) => DoorListRow} */
-export function encodeListRow({ codeHash, referenceHash, typeIndex, status, checkedInAt }) {
-  const row = [codeHash, referenceHash, typeIndex, STATUSES.indexOf(status)];
-  return status === 'checked_in' ? [...row, Math.floor(checkedInAt / 1000)] : row;
-}
-
 /** @type {(row: DoorListRow) => DoorListTicket} */
 export const decodeListRow = ([codeHash, referenceHash, typeIndex, statusIndex, checkedInSeconds]) => ({
   codeHash,
   referenceHash,
   typeIndex,
-  status: STATUSES[statusIndex],
+  status: LIST_STATUSES[statusIndex],
   checkedInAt: checkedInSeconds && new Date(checkedInSeconds * 1000),
 });

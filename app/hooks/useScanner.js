@@ -29,8 +29,9 @@ function useDoorList(eventId) {
     enabled: !savedList.isPending,
     refetchInterval: MINUTE,
     gcTime: 0,
-    async queryFn() {
-      await refreshDoorList(api, storage, eventId, (list) => queryClient.setQueryData(getListKey(eventId), list));
+    async queryFn({ signal }) {
+      const onDownload = (list) => queryClient.setQueryData(getListKey(eventId), list);
+      await refreshDoorList(api, storage, eventId, { signal, onDownload });
       return null;
     },
   });

@@ -126,3 +126,10 @@ test('door staff keep their access after their invitation’s expiry time', asyn
   await server.advance(8 * DAY);
   assert.deepEqual(await scanCode(member, event, ''), { result: 'invalid' });
 });
+
+test('door staff lose their access 7 days after the event ends', async () => {
+  const { organiser, member, event } = await setUpEvent();
+  await addDoorStaff(organiser, event, member);
+  await server.advance(Date.parse(event.endAt) + 7 * DAY - server.ctx.clock.now());
+  await assert.rejects(scanCode(member, event, ''), { status: 403 });
+});

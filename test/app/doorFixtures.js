@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { DOOR_HASH_LENGTH, encodeListRow } from '@pinfolk/common/doorList';
+import { DOOR_HASH_LENGTH, LIST_STATUSES } from '@pinfolk/common/doorList';
 
 /**
  * Returns a door list as the server sends it.
@@ -16,15 +16,10 @@ export function createDoorList(eventId, tickets, overrides) {
     endAt: now,
     generatedAt: now,
     typeNames: ['Standard'],
-    rows: tickets.map(({ code, reference, status = 'valid', checkedInAt }) =>
-      encodeListRow({
-        codeHash: hashValue(code),
-        referenceHash: hashValue(reference),
-        typeIndex: 0,
-        status,
-        checkedInAt,
-      }),
-    ),
+    rows: tickets.map(({ code, reference, status = 'valid', checkedInAt }) => {
+      const row = [hashValue(code), hashValue(reference), 0, LIST_STATUSES.indexOf(status)];
+      return checkedInAt ? [...row, checkedInAt / 1000] : row;
+    }),
     ...overrides,
   };
 }

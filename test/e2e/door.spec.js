@@ -23,7 +23,7 @@ test('offline scans survive a reload, and sync with their conflict when the sign
 
   phone.signal.hang();
   await enterCode(phone, tickets[0].reference);
-  await expect(getVerdict(phone, 'Checked in')).toContainText('Offline');
+  await expect(getVerdict(phone, 'Valid ticket')).toContainText('Offline');
   await phone.inspect('scanner-green-offline');
 
   phone.signal.drop();
@@ -32,12 +32,12 @@ test('offline scans survive a reload, and sync with their conflict when the sign
   await enterCode(phone, tickets[0].code);
   await getVerdict(phone, 'Already used').getByRole('button', { name: 'Scan next' }).click();
   await enterCode(phone, 'ZZZZ-ZZZZ');
-  await expect(getVerdict(phone, 'Not on the list')).toContainText('The list was saved');
+  await expect(getVerdict(phone, 'Not on the list')).toContainText('List saved');
   await phone.inspect('scanner-not-listed');
   await phone.button('Scan next').click();
   await syncScans(otherStaff, event, [createOfflineScan(tickets[1].code)]);
   await enterCode(phone, tickets[1].reference);
-  await getVerdict(phone, 'Checked in').getByRole('button', { name: 'Scan next' }).click();
+  await getVerdict(phone, 'Valid ticket').getByRole('button', { name: 'Scan next' }).click();
   await expect(phone.text('Offline · 2 scans waiting')).toBeVisible();
   await phone.inspect('scanner-offline');
 

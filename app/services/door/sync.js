@@ -36,9 +36,9 @@ export async function syncWaitingScans(api, storage) {
   return totals;
 }
 
-async function downloadDoorList(api, storage, eventId) {
+async function downloadDoorList(api, storage, eventId, signal) {
   try {
-    const list = await api.get(`/events/${eventId}/door-list`);
+    const list = await api.get(`/events/${eventId}/door-list`, undefined, { signal });
     return { ...list, clockOffsetMs: serverNow() - Date.now() };
   } catch (error) {
     if (isAccessLost(error)) await removeDoorList(storage, eventId);
@@ -48,14 +48,16 @@ async function downloadDoorList(api, storage, eventId) {
 
 /**
  * Downloads and saves an event's list, then removes the logged scans that it supersedes.
- * @param {(list: import('./listStore').DoorList) => void} onDownload Gets the list before it is saved, so that the
- *   scanner never pairs the old list with the shortened log, and still has a list when storage is full.
+ * @param {object} options
+ * @param {AbortSignal} [options.signal] Stops an outdated download from overwriting a newer list.
+ * @param {(list: import('./listStore').DoorList) => void} options.onDownload Gets the list before it is saved, so that
+ *   the scanner never pairs the old list with the shortened log, and still has a list when storage is full.
  */
-export async function refreshDoorList(api, storage, eventId, onDownload) {
+export async function refreshDoorList(api, storage, eventId, { signal, onDownload }) {
   const scanLog = getScanLog(storage);
   // Read first: a scan that is synced during the download may be missing from the list.
   const syncedScans = (await scanLog.readScans()).filter((scan) => !isWaiting(scan));
-  const list = await downloadDoorList(api, storage, eventId);
+  const list = await downloadDoorList(api, storage, eventId, signal);
   onDownload(list);
 
   const supersededEventIds = [eventId, ...(await removeEndedLists(storage, serverNow()))];

@@ -13,7 +13,7 @@ export function CheckInButton({ eventId, guest, small }) {
     const verdict = await checkInGuest(guest.reference);
     vibrateForResult(verdict.result);
     if (verdict.result === 'valid') {
-      showToast(`${guest.name} is checked in`);
+      showToast('Checked in');
     } else {
       // Another phone, or a refund, changed the ticket after this list was loaded.
       const { title, message } = describeVerdict(verdict);
@@ -24,7 +24,7 @@ export function CheckInButton({ eventId, guest, small }) {
   async function handleUndo() {
     const isConfirmed = await confirm({
       title: 'Undo this check-in?',
-      message: `The ticket of ${guest.name} will get someone in again.`,
+      message: `${guest.name}’s ticket can then be used again.`,
       confirmLabel: 'Undo check-in',
     });
     if (!isConfirmed) return;

@@ -19,7 +19,7 @@ function ConflictCard({ conflict }) {
       <Row
         icon="warning"
         mood="danger"
-        title={reason === 'cancelled' ? 'Let in on a cancelled ticket' : `Let in ${scans.length} times`}
+        title={reason === 'cancelled' ? 'Entry on a cancelled ticket' : `${scans.length} entries on one ticket`}
         subtitle={`${formatReference(reference)} · ${name}`}
       />
       {scans.map((scan) => (

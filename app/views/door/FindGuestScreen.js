@@ -23,7 +23,12 @@ function GuestMatches({ eventId, items, more }) {
   return (
     <>
       {items.map((guest) => (
-        <GuestCard key={guest.id} guest={guest} trailing={<CheckInButton small eventId={eventId} guest={guest} />} />
+        <GuestCard
+          key={guest.id}
+          guest={guest}
+          icon={null}
+          trailing={<CheckInButton small eventId={eventId} guest={guest} />}
+        />
       ))}
       {more && <Notice>There are more matches. Keep typing to narrow them down.</Notice>}
     </>

@@ -24,7 +24,7 @@ function InvitationDetails({ event }) {
       </View>
       <RowsCard>
         <Row icon="scan" title="Scan tickets" subtitle="And find guests by name, at this event only" />
-        <Row icon="eye" title="The organiser sees your handle" subtitle={`${handle}, and nothing else about you`} />
+        <Row icon="eye" title={`You appear as ${handle}`} subtitle="To the organiser and other door staff" />
       </RowsCard>
     </Body>
   );

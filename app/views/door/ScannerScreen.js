@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Body, Footer, Screen } from '../../components/Screen';
 import { space } from '../../constants/theme';
+import { useOnline } from '../../hooks/useConnection';
 import { useDoorCounts } from '../../hooks/useDoor';
 import { useScanner } from '../../hooks/useScanner';
 import { isAccessLost } from '../../services/door/sync';
@@ -16,6 +17,8 @@ import { ManualEntrySheet } from './ManualEntrySheet';
 import { ScannerStatus } from './ScannerStatus';
 import { useScanFlow } from './useScanFlow';
 import { VerdictView } from './VerdictView';
+
+const formatProgress = ({ checkedIn, sold }) => `${formatNumber(checkedIn)} of ${formatNumber(sold)} checked in`;
 
 function getCameraHint({ isChecking, isRepeatInView }) {
   if (isChecking) return 'Checking…';
@@ -27,7 +30,8 @@ function Scanner({ navigation, eventId, scanner }) {
   const flow = useScanFlow(scanner.scanCode);
   const counts = useDoorCounts(eventId).data;
   const [isTyping, setIsTyping] = useState(false);
-  const progress = counts && `${formatNumber(counts.checkedIn)} of ${formatNumber(counts.sold)} checked in`;
+  // The counts come from the server, so they would miss offline scans.
+  const progress = useOnline() && counts ? formatProgress(counts) : undefined;
   // Deactivating rejects when Android has already destroyed the activity.
   useKeepAwake('scanner', { suppressDeactivateWarnings: true });
 

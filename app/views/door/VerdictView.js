@@ -7,6 +7,7 @@ import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { corner, fixed, space, TOUCH } from '../../constants/theme';
+import { useAction } from '../../hooks/useAction';
 import { useBackButton } from '../../hooks/useBackButton';
 import { describeVerdict, vibrateForResult } from './verdicts';
 
@@ -30,11 +31,14 @@ function IconLabel({ icon, label, tone, variant = 'control', busy }) {
  */
 export function VerdictView({ verdict, list, progress, onDismiss, onUndo }) {
   const insets = useSafeAreaInsets();
-  const { background, foreground, icon, title, message } = describeVerdict(verdict, list);
-  const guest = [verdict.name, verdict.typeName].filter(Boolean).join(' · ');
+  const { background, foreground, icon, title, message, detail } = describeVerdict(verdict, list);
+  const [undoCheckIn, isUndoing] = useAction(onUndo);
   const padding = { paddingTop: insets.top + space.md, paddingBottom: insets.bottom + space.lg };
 
-  useBackButton(true, onDismiss);
+  // An undo dismisses the verdict when it finishes, which by then must not be the next guest's.
+  const handleDismiss = () => !isUndoing && onDismiss();
+
+  useBackButton(true, handleDismiss);
   useEffect(() => {
     vibrateForResult(verdict.result);
     AccessibilityInfo.announceForAccessibility(title);
@@ -50,7 +54,7 @@ export function VerdictView({ verdict, list, progress, onDismiss, onUndo }) {
       <StatusBar style={foreground === fixed.white ? 'light' : 'dark'} />
       <View style={styles.topBar}>
         {verdict.result === 'valid' && (
-          <Touchable onPress={onUndo} style={[styles.row, styles.undo, { borderColor: foreground }]}>
+          <Touchable onPress={undoCheckIn} style={[styles.row, styles.undo, { borderColor: foreground }]}>
             {({ busy }) => <IconLabel icon="arrow-undo" label="Undo" tone={foreground} busy={busy} />}
           </Touchable>
         )}
@@ -66,9 +70,9 @@ export function VerdictView({ verdict, list, progress, onDismiss, onUndo }) {
         <Text variant="heading" tone={foreground} centred>
           {message}
         </Text>
-        {guest !== '' && (
-          <Text tone={foreground} centred style={styles.guest}>
-            {guest}
+        {detail !== '' && (
+          <Text tone={foreground} centred style={styles.detail}>
+            {detail}
           </Text>
         )}
       </ScrollView>
@@ -77,7 +81,11 @@ export function VerdictView({ verdict, list, progress, onDismiss, onUndo }) {
         {verdict.offline && <IconLabel icon="cloud-offline" label="Offline, from the saved list" tone={foreground} />}
         {!verdict.offline && Boolean(progress) && <IconLabel icon="people" label={progress} tone={foreground} />}
       </View>
-      <Touchable onPress={onDismiss} style={[styles.row, styles.next, { backgroundColor: foreground }]}>
+      <Touchable
+        disabled={isUndoing}
+        onPress={handleDismiss}
+        style={[styles.row, styles.next, { backgroundColor: foreground }]}
+      >
         <IconLabel icon="scan" label="Scan next" variant="strong" tone={background} />
       </Touchable>
     </View>
@@ -97,7 +105,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.pill,
   },
   title: { fontSize: 38, lineHeight: 46, letterSpacing: -1 },
-  guest: { fontSize: 18, lineHeight: 25 },
+  detail: { fontSize: 18, lineHeight: 25 },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
   label: { flexShrink: 1 },
   undo: { minHeight: TOUCH, paddingHorizontal: space.lg, borderWidth: 1.5, borderRadius: corner.pill },

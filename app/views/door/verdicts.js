@@ -17,7 +17,7 @@ const RED = {
 };
 
 const RESULTS = {
-  valid: { ...GREEN, icon: 'checkmark', title: 'Checked in', getMessage: () => 'Let them in' },
+  valid: { ...GREEN, icon: 'checkmark-sharp', title: 'Valid ticket', getMessage: () => 'Now checked in' },
   already_used: {
     ...AMBER,
     icon: 'alert',
@@ -31,14 +31,16 @@ const RESULTS = {
     ...RED,
     icon: 'help',
     title: 'Not on the list',
-    getMessage: (verdict, list) => `The list was saved ${formatListAge(list)}. A newer ticket needs a signal.`,
+    getMessage: (verdict, list) => `List saved ${formatListAge(list)}`,
+    note: 'A ticket booked since then can only be checked with a signal.',
   },
 };
 
-/** Returns the colours, icon, `title` and `message` of a verdict. `list` is the saved list. */
+/** Returns the colours, `icon`, `title`, `message` and `detail` of a verdict. `list` is the saved list. */
 export function describeVerdict(verdict, list) {
-  const { background, foreground, icon, title, getMessage } = RESULTS[verdict.result];
-  return { background, foreground, icon, title, message: getMessage(verdict, list) };
+  const { background, foreground, icon, title, getMessage, note } = RESULTS[verdict.result];
+  const detail = note ?? [verdict.name, verdict.typeName].filter(Boolean).join(' · ');
+  return { background, foreground, icon, title, message: getMessage(verdict, list), detail };
 }
 
 export const vibrateForResult = (result) => Vibration.vibrate(Platform.select(RESULTS[result].vibration));

@@ -24,7 +24,7 @@ const WORD_PATTERNS = String.raw`
 
 /** The condition of a search in GUEST_TABLES. Its bound values come from `bindGuestSearch`. */
 export const GUEST_MATCHES_SEARCH = `
-  (starts_with(reference, $referencePrefix) or searchable(${GUEST_NAME}) like all (${WORD_PATTERNS}))`;
+  (starts_with(reference, $referencePrefix) or searchable_name like all (${WORD_PATTERNS}))`;
 
 /** Returns the values that match a name containing every word of `query`, or a reference starting with it. */
 export const bindGuestSearch = (query) => ({

@@ -18,7 +18,7 @@ test('acceptance check 8: a valid ticket scans green, and then amber with its ch
   await phone.inspect('scanner');
 
   await showToCamera(qrScreenshot);
-  await expect(getVerdict(phone, 'Checked in')).toHaveCSS('background-color', VERDICT_COLOURS.green);
+  await expect(getVerdict(phone, 'Valid ticket')).toHaveCSS('background-color', VERDICT_COLOURS.green);
   await phone.inspect('scanner-green');
 
   await phone.button('Scan next').click();

@@ -42,7 +42,8 @@ describe('syncWaitingScans', () => {
 });
 
 describe('refreshDoorList', () => {
-  const refreshList = (storage, get, eventId = 'event') => refreshDoorList({ get }, storage, eventId, jest.fn());
+  const refreshList = (storage, get, eventId = 'event') =>
+    refreshDoorList({ get }, storage, eventId, { onDownload: jest.fn() });
   const list = createDoorList('event', TICKETS);
 
   test('saves every row', async () => {

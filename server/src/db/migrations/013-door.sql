@@ -28,3 +28,15 @@ create table scans (
 );
 create index on scans (scanned_by);
 create index on scans (event_id, ticket_id) where conflict;
+
+-- What a guest search matches. Storing it saves a join and an unaccent call for each of the event's tickets.
+alter table tickets add searchable_name text;
+
+create function set_searchable_name() returns trigger language plpgsql as $$
+begin
+  new.searchable_name := searchable(coalesce(new.holder_name, (select handle from members where id = new.holder_id)));
+  return new;
+end $$;
+
+create trigger set_searchable_name before insert or update of holder_name on tickets
+for each row execute function set_searchable_name();
