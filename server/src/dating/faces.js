@@ -22,7 +22,7 @@ export async function findProfileOwnerId({ models }, profileId, transaction) {
 }
 
 /**
- * Returns whether both profiles are active, compatible and not unmatched. The caller checks blocks.
+ * Returns whether both profiles are unpaused, compatible and not unmatched. The caller checks blocks and suspension.
  * Likes and passes are ignored, because a rejection would reveal them.
  */
 export async function canRequestDatingChat(ctx, fromMemberId, toMemberId, transaction) {

@@ -1,3 +1,5 @@
+create type gender as enum ('woman', 'man', 'nonbinary');
+
 create table dating_profiles (
   id uuid primary key,
   member_id uuid not null unique references members on delete cascade,
@@ -5,7 +7,7 @@ create table dating_profiles (
   photo_ids uuid[] not null,
   bio text,
   birth_date date not null,
-  gender text not null,
+  gender gender not null,
   interested_in text[] not null,
   age_min smallint not null,
   age_max smallint not null,
@@ -19,8 +21,16 @@ create table dating_profiles (
   paused boolean not null,
   created_at timestamptz not null,
   constraint adult_age_range check (18 <= age_min and age_min <= age_max)
-);
-create index on dating_profiles using gist (vector) where not paused;
+) with (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
+
+-- One index for each viewer's gender serves the deck with an index-only scan, which needs the frequent vacuums above.
+-- A nearest-first GiST scan would read the row of every nearer profile, most of them incompatible or already swiped.
+create index deck_for_woman on dating_profiles (gender, lat, age_min, age_max, birth_date)
+  include (id, member_id, max_km, vector) where not paused and 'woman' = any(interested_in);
+create index deck_for_man on dating_profiles (gender, lat, age_min, age_max, birth_date)
+  include (id, member_id, max_km, vector) where not paused and 'man' = any(interested_in);
+create index deck_for_nonbinary on dating_profiles (gender, lat, age_min, age_max, birth_date)
+  include (id, member_id, max_km, vector) where not paused and 'nonbinary' = any(interested_in);
 
 -- Two reciprocal likes are a match. An unmatch permanently sets `unmatched` on the rows in both directions.
 create table swipes (
