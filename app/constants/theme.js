@@ -108,3 +108,8 @@ export const EVENT_COVERS = [
   { gradient: ['#0B3B45', '#0D7A6B', '#A5D76E'], sun: '#FFF3B8' },
   { gradient: ['#1B1F4B', '#5646C8', '#5FB2F2'], sun: '#FFD1E8' },
 ];
+
+/** Top to bottom, behind white text on a photo. */
+export const PHOTO_SHADE = ['rgba(8, 4, 20, 0)', 'rgba(8, 4, 20, 0.82)', 'rgba(8, 4, 20, 0.96)'];
+
+export const LIKE_GRADIENT = ['#FF3DAD', '#7A3BEF'];

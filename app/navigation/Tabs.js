@@ -7,6 +7,7 @@ import { EventsScreen } from '../views/events/EventsScreen';
 import { MapScreen } from '../views/map/MapScreen';
 import { MeScreen } from '../views/me/MeScreen';
 import { TabBar } from './TabBar';
+import { useMatchMoments } from './useMatchMoments';
 
 const Tab = createBottomTabNavigator();
 
@@ -14,6 +15,7 @@ const drawTabBar = (props) => <TabBar {...props} />;
 
 export function Tabs() {
   const waiting = useChatBadge();
+  useMatchMoments();
 
   return (
     <Tab.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false }} screenLayout={withCrashBoundary}>

@@ -1,1 +1,3 @@
-export const introductionsScreens = [];
+import { ConnectQrScreen } from './ConnectQrScreen';
+
+export const introductionsScreens = [{ name: 'ConnectQr', component: ConnectQrScreen, path: 'connect/:code' }];

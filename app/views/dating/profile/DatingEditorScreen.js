@@ -1,0 +1,31 @@
+import { Button } from '../../../components/Button';
+import { Body, Footer, Screen } from '../../../components/Screen';
+import { useDatingProfile, useDatingProfileActions } from '../../../hooks/useDatingProfile';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useUnsavedWarning } from '../../../hooks/useUnsavedWarning';
+import { PROFILE_SECTIONS } from './sections';
+
+/** Route params: `{ section }`, a key of `PROFILE_SECTIONS`. The profile must already be loaded. */
+export function DatingEditorScreen({ navigation, route }) {
+  const { title, schema, Fields } = PROFILE_SECTIONS[route.params.section];
+  const form = useSchemaForm(schema, useDatingProfile().data);
+  const { saveProfile } = useDatingProfileActions();
+  const markSaved = useUnsavedWarning(form.formState.isDirty);
+
+  const saveSection = form.submit(async (values) => {
+    await saveProfile(values);
+    markSaved();
+    navigation.goBack();
+  });
+
+  return (
+    <Screen title={title}>
+      <Body>
+        <Fields form={form} />
+      </Body>
+      <Footer>
+        <Button sends label="Save" onPress={saveSection} />
+      </Footer>
+    </Screen>
+  );
+}
