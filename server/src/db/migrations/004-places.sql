@@ -41,7 +41,7 @@ create table venues (
   spot cube not null generated always as (unit_vector(lat, lng)) stored,
   search_vector tsvector not null generated always as (build_place_vector(name, address)) stored
 );
-create unique index on venues (lat, lng, lower(name));
+create unique index on venues (lat, lng, searchable(name));
 create index on venues using gist (spot);
 create index venues_search_index on venues using gin (search_vector);
 

@@ -68,7 +68,8 @@ async function* batchVenues(records, result, onProgress) {
  */
 export async function importVenues({ db }, path, { encoding, columnFlags, onProgress }) {
   const file = await openTextFile(path, encoding);
-  const readRecords = /^[\s[]*\{/.test(file.sample) ? readGeoJsonRecords : readCsvRecords;
+  const isJson = /\.(geo)?json$/i.test(path) || file.sample.trimStart().startsWith('{');
+  const readRecords = isJson ? readGeoJsonRecords : readCsvRecords;
   const result = { importedCount: 0, duplicateCount: 0, skippedCount: 0, skipReasons: new Map() };
 
   await db.transaction(async (transaction) => {
