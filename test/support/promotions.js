@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import { after, DAY } from '@pinfolk/common/time';
+
 export const BAKERY = {
   name: 'Crumb Bakery',
   category: 'food',
@@ -14,4 +17,14 @@ export const savePromotion = (owner, overrides) => owner.put('/me/promotion', { 
 export async function listPromotions(viewer, { lat, lng } = BAKERY, radiusKm = 1) {
   const { items } = await viewer.get(`/nearby/promotions?${new URLSearchParams({ lat, lng, radiusKm })}`);
   return items;
+}
+
+/** Inserts one BAKERY for each element of `overridesList`, each with a new owner, without using the API. */
+export async function seedPromotions({ ctx: { models, clock } }, overridesList) {
+  const createdAt = clock.now();
+  const expiresAt = after(createdAt, BAKERY.days * DAY);
+  const rows = overridesList.map((overrides) => ({ ...BAKERY, ownerId: randomUUID(), expiresAt, ...overrides }));
+  const owners = rows.map(({ ownerId: id }) => ({ id, email: `${id}@example.com`, handle: `Guest-${id}`, createdAt }));
+  await models.Member.bulkCreate(owners, { returning: false });
+  return models.Promotion.bulkCreate(rows, { returning: false });
 }

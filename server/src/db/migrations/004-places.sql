@@ -42,7 +42,8 @@ create table venues (
   search_vector tsvector not null generated always as (build_place_vector(name, address)) stored
 );
 create unique index on venues (lat, lng, searchable(name));
-create index on venues using gist (spot);
+-- This only selects candidates, which `spot` then ranks. An index on `spot` itself is several times slower to fill.
+create index on venues using gist (point(lng, lat));
 create index venues_search_index on venues using gin (search_vector);
 
 -- Pins that members dropped. One may be a home, so only its owner can find it.

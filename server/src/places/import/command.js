@@ -1,4 +1,5 @@
 import { importVenues } from './importVenues.js';
+import { readRecords } from './records.js';
 
 const USAGE =
   'import-venues FILE [--name COLUMN] [--address COLUMN] [--lat COLUMN] [--lng COLUMN] [--geometry COLUMN] [--encoding NAME]';
@@ -32,11 +33,11 @@ export const importVenuesCommand = {
     encoding: { type: 'string' },
   },
 
-  async run(ctx, { args, options: { encoding, ...columnFlags }, print }) {
+  async run(ctx, { args, options, print }) {
     if (args.length !== 1) throw new Error(`Usage: npm run admin -- ${USAGE}`);
     const onProgress = (rowCount) => print(`Read ${formatNumber(rowCount)} rows…`);
 
-    const result = await importVenues(ctx, args[0], { encoding, columnFlags, onProgress }).catch((cause) => {
+    const result = await importVenues(ctx, readRecords(args[0], options), onProgress).catch((cause) => {
       throw new Error(`Nothing was imported. ${cause.message}`, { cause });
     });
     if (result.importedCount + result.duplicateCount === 0) {

@@ -1,8 +1,5 @@
 import { Readable } from 'node:stream';
 import { updateVocabulary } from '../vocabulary.js';
-import { readCsvRecords } from './csv.js';
-import { readGeoJsonRecords } from './geoJson.js';
-import { openTextFile } from './textFile.js';
 import { parseVenue } from './venue.js';
 
 const BATCH_SIZE = 5000;
@@ -49,7 +46,7 @@ async function* batchVenues(records, result, onProgress) {
     else recordSkip(result, skipReason, record.location);
 
     rowCount += 1;
-    if (rowCount % PROGRESS_INTERVAL_ROWS === 0) onProgress(rowCount);
+    if (rowCount % PROGRESS_INTERVAL_ROWS === 0) onProgress?.(rowCount);
     if (batch.length === BATCH_SIZE) {
       yield batch;
       batch = [];
@@ -59,23 +56,18 @@ async function* batchVenues(records, result, onProgress) {
 }
 
 /**
- * Imports the CSV or GeoJSON file at `path` in one transaction. Throws, and stores nothing, if any part is unreadable.
- * @param {object} options
- * @param {string} [options.encoding]
- * @param {import('./columns.js').ColumnFlags} options.columnFlags
- * @param {(rowCount: number) => void} options.onProgress
+ * Stores the valid `records` in one transaction, so that nothing is stored if reading them throws.
+ * @param {AsyncIterable<import('./venue.js').VenueRecord> | import('./venue.js').VenueRecord[]} records
+ * @param {(rowCount: number) => void} [onProgress]
  * @returns {Promise<ImportResult>}
  */
-export async function importVenues({ db }, path, { encoding, columnFlags, onProgress }) {
-  const file = await openTextFile(path, encoding);
-  const isJson = /\.(geo)?json$/i.test(path) || file.sample.trimStart().startsWith('{');
-  const readRecords = isJson ? readGeoJsonRecords : readCsvRecords;
+export async function importVenues({ db }, records, onProgress) {
   const result = { importedCount: 0, duplicateCount: 0, skippedCount: 0, skipReasons: new Map() };
 
   await db.transaction(async (transaction) => {
     await db.lock('venue import', transaction);
     // The stream reads ahead, so the next batch is parsed while PostgreSQL inserts this one.
-    const batches = Readable.from(batchVenues(readRecords(file, columnFlags), result, onProgress));
+    const batches = Readable.from(batchVenues(records, result, onProgress));
     for await (const venues of batches) {
       const [{ insertedCount }] = await db.rows(INSERT_VENUES, { venues: JSON.stringify(venues) }, transaction);
       result.importedCount += insertedCount;
