@@ -15,7 +15,7 @@ const SIGNED_IN_AS = 'signedInAs';
  * Who is signed in, their tokens, and the API client that carries them.
  * @param {import('./device').Services} services
  */
-export function createSession({ apiUrl, tokenStore, storage }) {
+export function createSession({ apiUrl, tokenStore, storage, alerts, share }) {
   const listeners = new Set();
   /** @type {Account | null | undefined} Undefined until the stored session has been read. */
   let account;
@@ -35,7 +35,13 @@ export function createSession({ apiUrl, tokenStore, storage }) {
   async function forget() {
     tokens = undefined;
     become(null);
-    await Promise.all([storage.removeItem(SIGNED_IN_AS), tokenStore.clear(), wipeAccountStorage(storage)]);
+    await Promise.all([
+      storage.removeItem(SIGNED_IN_AS),
+      tokenStore.clear(),
+      wipeAccountStorage(storage),
+      alerts.clearAll(),
+    ]);
+    share.deleteSharedFiles();
   }
 
   async function fetchNewTokens(current) {

@@ -1,23 +1,40 @@
 /**
- * Keeps what it is asked to show in `shown` and `reminders`, and `tap` taps one.
+ * An in-memory Alerts service. Tests read `shownAlerts` and `reminders`, and call `tapAlert` with one of their items.
+ * @param {import('@pinfolk/app/services/device/alerts').AlertPermission} [initialPermission]
  * @returns {import('@pinfolk/app/services/device/alerts').Alerts}
  */
-export function createMemoryAlerts(permission = 'granted') {
-  const listeners = new Set();
-  const alerts = {
-    shown: [],
-    reminders: [],
-    tap: ({ subject }) => listeners.forEach((listener) => listener(subject)),
+export function createMemoryAlerts(initialPermission = 'granted') {
+  const tapListeners = new Set();
+  let permission = initialPermission;
 
-    permission: async () => permission,
-    requestPermission: async () => (permission = permission === 'denied' ? 'denied' : 'granted'),
-    show: async (alert) => void alerts.shown.push(alert),
-    setReminders: async (reminders) => void Object.assign(alerts, { reminders }),
-    clear: async () => void Object.assign(alerts, { shown: [], reminders: [] }),
+  return {
+    shownAlerts: [],
+    reminders: [],
+    tapAlert: ({ target }) => tapListeners.forEach((listener) => listener(target)),
+
+    getPermission: async () => permission,
+
+    async requestPermission() {
+      if (permission === 'undetermined') permission = 'granted';
+      return permission;
+    },
+
+    async showAlert(alert) {
+      this.shownAlerts.push(alert);
+    },
+
+    async setReminders(reminders) {
+      this.reminders = reminders;
+    },
+
+    async clearAll() {
+      this.shownAlerts = [];
+      this.reminders = [];
+    },
+
     onTap(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+      tapListeners.add(listener);
+      return () => tapListeners.delete(listener);
     },
   };
-  return alerts;
 }

@@ -29,7 +29,7 @@ async function createSignedInServices(memberId, realtime) {
     network: { onChange: subscribeToNothing },
     links: { initial: async () => null, onOpen: subscribeToNothing, open: jest.fn(), openSettings: jest.fn() },
     location: { request: async () => 'denied', onPermission: subscribeToNothing, watch: subscribeToNothing },
-    share: { shareLink: jest.fn(), shareFile: jest.fn() },
+    share: { shareLink: jest.fn(), shareFile: jest.fn(), deleteSharedFiles: jest.fn() },
     alerts: createMemoryAlerts(),
     paymentApproval: { requestApproval: jest.fn() },
     cameraPermission: { getStatus: async () => 'granted', requestAccess: async () => 'granted' },

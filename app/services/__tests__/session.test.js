@@ -1,4 +1,5 @@
 import { answerRequests, NO_ANSWER, refusal } from '../../../test/app/answerRequests';
+import { createMemoryAlerts } from '../../../test/app/memoryAlerts';
 import { createMemoryStorage, createMemoryTokenStore } from '../../../test/app/memoryStores';
 import { createSession } from '../session';
 
@@ -13,9 +14,18 @@ async function launch(handlers, { freshInstall } = {}) {
   const storage = createMemoryStorage();
   const tokenStore = createMemoryTokenStore(OLD);
   if (!freshInstall) await storage.setItem('signedInAs', 'ada');
-  const session = createSession({ apiUrl: 'https://pinfolk.example', storage, tokenStore });
+  const alerts = createMemoryAlerts();
+  const share = { deleteSharedFiles: jest.fn() };
+  const session = createSession({ apiUrl: 'https://pinfolk.example', storage, tokenStore, alerts, share });
   await session.restore();
-  return { session, storage, tokenStore, count: (request) => made.filter((other) => other === request).length };
+  return {
+    session,
+    storage,
+    tokenStore,
+    alerts,
+    share,
+    count: (request) => made.filter((other) => other === request).length,
+  };
 }
 
 test('five calls that get 401 together share one refresh, and all succeed', async () => {
@@ -68,4 +78,21 @@ test('a read is retried twice, and a write or a refusal never', async () => {
   await expect(session.api.get('/stats')).rejects.toThrow('Only the organiser can see this');
 
   expect(['GET /tickets', 'POST /orders', 'GET /stats'].map(count)).toEqual([3, 1, 1]);
+});
+
+test('signOut cancels the scheduled reminders', async () => {
+  const { session, alerts } = await launch({});
+  await alerts.setReminders([{ id: 'event-1' }]);
+
+  await session.signOut();
+
+  expect(alerts.reminders).toEqual([]);
+});
+
+test('signOut deletes the shared files, which include data exports', async () => {
+  const { session, share } = await launch({});
+
+  await session.signOut();
+
+  expect(share.deleteSharedFiles).toHaveBeenCalledTimes(1);
 });
