@@ -4,14 +4,13 @@ import { LocationProvider } from '../components/contexts/LocationContext';
 import { Loaded } from '../components/Loaded';
 import { Screen } from '../components/Screen';
 import { useLiveMeQuery } from '../hooks/useMe';
-import { SuspendedScreen } from '../views/safety/SuspendedScreen';
+import { suspendedScreens } from '../views/safety/screens';
 import { BackgroundWork } from './BackgroundWork';
 import { memberScreens } from './memberScreens';
 import { routeForLink } from './routeForLink';
 import { ScreenStack } from './ScreenStack';
 
 const NEWCOMER_STATE = { routes: [{ name: 'Tabs' }, { name: 'Profile', params: { welcome: true } }] };
-const SUSPENDED_SCREENS = [{ name: 'Suspended', component: SuspendedScreen }];
 
 function MemberStack({ isNew, incomingLink }) {
   const navigation = useNavigationContainerRef();
@@ -43,7 +42,7 @@ function MemberStack({ isNew, incomingLink }) {
 export function MemberNavigator(props) {
   const me = useLiveMeQuery();
 
-  if (me.error?.code === 'suspended') return <ScreenStack screens={SUSPENDED_SCREENS} />;
+  if (me.error?.code === 'suspended') return <ScreenStack screens={suspendedScreens} />;
   if (me.data) return <MemberStack {...props} />;
   return (
     <Screen>

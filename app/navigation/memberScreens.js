@@ -8,6 +8,7 @@ import { guestsScreens } from '../views/guests/screens';
 import { hostingScreens } from '../views/hosting/screens';
 import { introductionsScreens } from '../views/introductions/screens';
 import { meScreens } from '../views/me/screens';
+import { moderationScreens } from '../views/moderation/screens';
 import { placesScreens } from '../views/places/screens';
 import { promotionsScreens } from '../views/promotions/screens';
 import { quietPlacesScreens } from '../views/quietPlaces/screens';
@@ -29,6 +30,7 @@ export const memberScreens = [
   ...hostingScreens,
   ...introductionsScreens,
   ...meScreens,
+  ...moderationScreens,
   ...placesScreens,
   ...promotionsScreens,
   ...quietPlacesScreens,

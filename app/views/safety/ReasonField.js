@@ -22,19 +22,19 @@ export function ReasonField({ control }) {
       )}
       <RowsCard role="radiogroup" aria-label={QUESTION}>
         {Object.entries(REPORT_REASONS).map(([reason, title]) => {
-          const chosen = field.value === reason;
+          const isSelected = field.value === reason;
           return (
             <Row
               key={reason}
               role="radio"
-              aria-checked={chosen}
+              aria-checked={isSelected}
               title={title}
               onPress={() => field.onChange(reason)}
               trailing={
                 <Icon
-                  name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
+                  name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
                   size={24}
-                  tone={chosen ? 'accentText' : 'track'}
+                  tone={isSelected ? 'accentText' : 'track'}
                 />
               }
               style={styles.reason}

@@ -1,12 +1,12 @@
 import { REPORT_DETAILS_LIMIT, reportSchema } from '@pinfolk/common/schemas/reports';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
 import { Body, Footer, Screen } from '../../components/Screen';
-import { REPORT_KIND_WORDS } from '../../constants/reportKinds';
+import { REPORT_KIND_LABELS } from '../../constants/reportKinds';
 import { useReport } from '../../hooks/useReport';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUnsavedWarning } from '../../hooks/useUnsavedWarning';
@@ -14,19 +14,26 @@ import { ReasonField } from './ReasonField';
 
 function ReportForm({ kind, targetId, onSent }) {
   const form = useSchemaForm(reportSchema, { kind, targetId, reason: '', details: '' });
-  const report = useReport();
+  const sendReport = useReport();
+  const scrollViewRef = useRef(null);
   useUnsavedWarning(Boolean(form.formState.dirtyFields.details));
 
-  const send = form.submit(async (values) => {
-    await report(values);
+  const submitForm = form.submit(async (values) => {
+    await sendReport(values);
     onSent();
   });
 
+  function handleSubmit() {
+    // The error for a missing reason is at the top, which typing the details scrolls out of view.
+    if (!form.getValues('reason')) scrollViewRef.current.scrollTo({ y: 0 });
+    return submitForm();
+  }
+
   return (
     <>
-      <Body>
+      <Body ref={scrollViewRef}>
         <Notice icon="lock-closed">
-          Moderators get a copy of {REPORT_KIND_WORDS[kind].copy}. Nobody is told who reported it.
+          Moderators get a copy of {REPORT_KIND_LABELS[kind].evidence}. Nobody is told who reported it.
         </Notice>
         <ReasonField control={form.control} />
         <Card>
@@ -40,20 +47,20 @@ function ReportForm({ kind, targetId, onSent }) {
         </Card>
       </Body>
       <Footer>
-        <Button sends icon="flag" label="Send report" onPress={send} />
+        <Button sends icon="flag" label="Send report" onPress={handleSubmit} />
       </Footer>
     </>
   );
 }
 
-/** Opened with `{ kind, targetId, name? }`. */
+/** Route params: `{ kind, targetId, name? }`. */
 export function ReportScreen({ navigation, route }) {
   const { kind, targetId, name } = route.params;
-  const [sent, setSent] = useState(false);
+  const [isSent, setIsSent] = useState(false);
 
   return (
-    <Screen title={`Report ${REPORT_KIND_WORDS[kind].noun}`} subtitle={name}>
-      {sent ? (
+    <Screen title={`Report ${REPORT_KIND_LABELS[kind].name.toLowerCase()}`} subtitle={name}>
+      {isSent ? (
         <Body>
           <EmptyState
             icon="shield-checkmark"
@@ -63,7 +70,7 @@ export function ReportScreen({ navigation, route }) {
           />
         </Body>
       ) : (
-        <ReportForm kind={kind} targetId={targetId} onSent={() => setSent(true)} />
+        <ReportForm kind={kind} targetId={targetId} onSent={() => setIsSent(true)} />
       )}
     </Screen>
   );
