@@ -1,9 +1,6 @@
 import { REPORT_REASONS } from '@pinfolk/common/schemas/reports';
-import { ForeignKeyConstraintError } from 'sequelize';
 import { invalid, notFound } from '../errors.js';
 import { copyImages, sealEvidence } from './evidence.js';
-
-const TARGET_NOT_FOUND = 'This is no longer there to report';
 
 /** @returns {import('../features.js').Reportable} */
 export const getReportable = ({ features }, kind) =>
@@ -13,7 +10,7 @@ export const getReportable = ({ features }, kind) =>
 export async function createReport(ctx, reporterId, input) {
   const { kind, targetId } = input;
   const evidence = await getReportable(ctx, kind).capture(ctx, reporterId, targetId);
-  if (!evidence) throw notFound(TARGET_NOT_FOUND);
+  if (!evidence) throw notFound('This is no longer there to report');
   const { ownerId, title, lines, imageIds } = evidence;
   if (ownerId === reporterId) throw invalid({ targetId: 'You cannot report what is your own' });
 
@@ -32,10 +29,5 @@ export async function createReport(ctx, reporterId, input) {
     sealedImages: sealEvidence(ctx, await copyImages(ctx, imageIds)),
     createdAt: ctx.clock.now(),
   };
-  try {
-    await ctx.models.Report.bulkCreate([report], { ignoreDuplicates: true, returning: false });
-  } catch (error) {
-    // The owner's account was deleted after the capture.
-    throw error instanceof ForeignKeyConstraintError ? notFound(TARGET_NOT_FOUND) : error;
-  }
+  await ctx.models.Report.bulkCreate([report], { ignoreDuplicates: true, returning: false });
 }
