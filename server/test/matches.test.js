@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { sendMessage } from '../../test/support/chat.js';
 import { getDeckNames, matchDaters, sendLike, sendPass, signUpDaters, startDating } from '../../test/support/dating.js';
+import { sendReport, signUpModerator } from '../../test/support/moderation.js';
 import { serverForFile } from '../../test/support/serverForFile.js';
 
 const server = await serverForFile();
@@ -50,6 +51,14 @@ test('a resent like returns the same conversation and announces no second match'
   const conversationId = await matchDaters(a, b);
   assert.deepEqual(await sendLike(b, a), { matched: true, conversationId });
   assert.deepEqual(await getUnseenMatches(a), []);
+});
+
+test('a resent like does not recreate a conversation that a moderator removed', async () => {
+  const [a, b] = await signUpDaters(server);
+  const reportId = await sendReport(server, a, { kind: 'chat', targetId: await matchDaters(a, b) });
+  const moderator = await signUpModerator(server);
+  await moderator.post(`/moderation/reports/${reportId}/remove`);
+  await assert.rejects(sendLike(b, a), CARD_UNAVAILABLE);
 });
 
 test('a like stands after its sender narrows their preferences', async () => {

@@ -4,6 +4,7 @@ import { readDatingFaces } from '../dating/faces.js';
 import { requireDatingProfile } from '../dating/profile.js';
 import { conflict } from '../errors.js';
 import { lockPair } from '../requests/pairs.js';
+import { connectPair } from '../requests/settlement.js';
 
 const UNSEEN_PAGE_SIZE = 20;
 
@@ -32,8 +33,9 @@ export async function lockDatingPair(ctx, memberIds, transaction) {
   await ctx.models.DatingProfile.findAll({ where: { memberId: memberIds }, attributes: ['id'], lock, transaction });
 }
 
-/** Stores a new match as unseen by both members, and emits `match:new` to both after the commit. */
-export async function announceMatch(ctx, { conversationId, memberIds }, transaction) {
+/** Opens the pair's dating conversation and returns its id. Both get an unseen match, and `match:new` on commit. */
+export async function createMatch(ctx, memberIds, transaction) {
+  const conversationId = await connectPair(ctx, { memberIds, source: 'dating' }, transaction);
   const unseenRows = memberIds.map((memberId) => ({ memberId, conversationId }));
   await ctx.models.UnseenMatch.bulkCreate(unseenRows, { transaction });
 
@@ -43,6 +45,7 @@ export async function announceMatch(ctx, { conversationId, memberIds }, transact
     ctx.live.send(firstId, 'match:new', { conversationId, peer: faces.get(secondId) });
     ctx.live.send(secondId, 'match:new', { conversationId, peer: faces.get(firstId) });
   });
+  return conversationId;
 }
 
 export async function listUnseenMatches(ctx, memberId) {

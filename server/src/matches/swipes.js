@@ -1,10 +1,10 @@
 import { Op } from 'sequelize';
 import { notBlockedSql } from '../blocks/blocks.js';
+import { findConversationBetween } from '../chat/conversations.js';
 import { findProfileOwnerId } from '../dating/faces.js';
 import { findDatingProfile, requireDatingProfile } from '../dating/profile.js';
 import { conflict, notFound } from '../errors.js';
-import { connectPair } from '../requests/settlement.js';
-import { announceMatch, lockDatingPair } from './matches.js';
+import { createMatch, lockDatingPair } from './matches.js';
 
 // Preferences are not rechecked: a like is valid even if they changed after the card was dealt.
 const SELECT_SWIPEABLE_CARD = `
@@ -27,9 +27,11 @@ const DELETE_LAST_PASS = `
   where ${IS_OWN_PASS} and to_id = $toId and at = (select max(at) from swipes where ${IS_OWN_PASS})
   returning to_id`;
 
+/** The same 404 for a card that is unknown, paused, deleted, suspended, blocked or unmatched. */
+const createCardNotFoundError = () => notFound('This profile is no longer available');
+
 /**
  * Stores a like or a pass, idempotently.
- * Throws the same 404 whether `toId` is unknown, paused, deleted, suspended, blocked or unmatched.
  * @returns {Promise<{ matched: boolean, conversationId?: string }>}
  */
 export const saveSwipe = (ctx, memberId, { toId, liked }) =>
@@ -40,13 +42,16 @@ export const saveSwipe = (ctx, memberId, { toId, liked }) =>
     if (paused) throw conflict('dating_paused', 'Resume dating to like or pass');
 
     const [card] = await ctx.db.rows(SELECT_SWIPEABLE_CARD, { memberId, fromId, toId }, transaction);
-    if (!card) throw notFound('This profile is no longer available');
+    if (!card) throw createCardNotFoundError();
     const writtenRows = await ctx.db.rows(UPSERT_SWIPE, { fromId, toId, liked, now: ctx.clock.now() }, transaction);
     if (!liked || !card.hasLikedSender) return { matched: false };
+    if (writtenRows.length > 0)
+      return { matched: true, conversationId: await createMatch(ctx, memberIds, transaction) };
 
-    const conversationId = await connectPair(ctx, { memberIds, source: 'dating' }, transaction);
-    if (writtenRows.length > 0) await announceMatch(ctx, { conversationId, memberIds }, transaction);
-    return { matched: true, conversationId };
+    // A resent like must not recreate a conversation that a moderator removed.
+    const conversation = await findConversationBetween(ctx, { memberIds, source: 'dating' }, transaction);
+    if (!conversation) throw createCardNotFoundError();
+    return { matched: true, conversationId: conversation.id };
   });
 
 /** Returns card `toId` to the deck. Throws 409 unless it is the member's most recent pass. */
