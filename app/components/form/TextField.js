@@ -33,7 +33,8 @@ export function TextField({ control, name, label, labelHidden, hint, limit, styl
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   const [focused, setFocused] = useState(false);
-  const text = value ?? '';
+  // A native TextInput ignores a `value` that is not a string.
+  const text = String(value ?? '');
 
   return (
     <FieldFrame
