@@ -7,7 +7,7 @@ export const GENDER_LABELS = {
   nonbinary: { singular: 'Non-binary', plural: 'Non-binary people' },
 };
 
-export const DISTANCE_OPTIONS_KM = [2, 5, 10, 25, 50, 100, 250, DATING_LIMITS.distanceKm];
+export const DISTANCE_OPTIONS_KM = [5, 10, 25, 50, 100, 250, DATING_LIMITS.distanceKm];
 
 /** A touch that moves further than this many points is a drag, not a tap. */
 export const MAX_TAP_DISTANCE = 8;

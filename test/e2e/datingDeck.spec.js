@@ -1,4 +1,4 @@
-import { getDeckNames } from '../support/dating.js';
+import { getDeckNames, matchDaters } from '../support/dating.js';
 import { dragCard, getCardPhoto, signUpDemoDater, startDrag } from './support/dating.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -57,4 +57,19 @@ test('an empty deck offers to widen the distance', async ({ server, openPhone })
   await phone.button('Widen to 50 km').click();
   await expect(phone.heading(`${name}, 28`)).toBeVisible();
   await phone.inspect('dating-deck-long-text');
+});
+
+test('unmatching from the chat closes it for both', async ({ server, openPhone }) => {
+  const [noor, jules] = await Promise.all(['Noor', 'Jules'].map((name) => signUpDemoDater(server, name)));
+  await matchDaters(noor, jules);
+  const phone = await openPhone(noor);
+  await phone.openTab('Chats');
+  await phone.button(/^Jules/).click();
+  await phone.button('Chat options').click();
+  await phone.button('Unmatch').click();
+  await phone.getByRole('alertdialog').getByRole('button', { name: 'Unmatch' }).click();
+
+  await expect(phone.heading('Chats')).toBeVisible();
+  await expect(phone.button(/^Jules/)).toBeHidden();
+  expect((await jules.get('/conversations')).items).toEqual([]);
 });

@@ -6,9 +6,13 @@ import { Text } from '../../components/Text';
 import { corner, fixed, PHOTO_SHADE, space } from '../../constants/theme';
 import { PhotoPager } from './PhotoPager';
 
+// A longer name is set smaller, so that it does not cover the photo.
+const MAX_TITLE_NAME_LENGTH = 12;
+
 /** A dating face that fills its parent. It has a details button when given `onOpenDetails`. */
 export function DatingCard({ card, onOpenDetails }) {
   const styles = useStyles();
+  const nameVariant = card.name.length > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title';
 
   return (
     <View style={styles.card}>
@@ -16,7 +20,7 @@ export function DatingCard({ card, onOpenDetails }) {
       <View style={styles.caption}>
         <LinearGradient colors={PHOTO_SHADE} locations={[0, 0.4, 1]} style={styles.shade} />
         <View style={styles.text}>
-          <Text role="heading" aria-level={2} variant="title" tone={fixed.white}>
+          <Text role="heading" aria-level={2} variant={nameVariant} tone={fixed.white}>
             {card.name}, {card.age}
           </Text>
           {Boolean(card.distanceBand) && (

@@ -26,20 +26,18 @@ export function DatingWelcome() {
           Date with a separate profile
         </Text>
         {earlyUser && <Tag icon="sparkles" label="Free for life" style={styles.tag} />}
+        <Button label="Set up dating" onPress={() => navigation.navigate('DatingSetup')} style={styles.action} />
       </View>
-      <Section title="Kept apart from the map">
+      <Section
+        title="Kept apart from the map"
+        note={`For people aged ${MIN_DATING_AGE} or over. Pause or delete at any time.`}
+      >
         <RowsCard>
           <Row icon="id-card" title="Its own name and photos" subtitle="Daters never see your handle or map profile" />
           <Row icon="location" title="An area, never a pin" subtitle="You choose it, and it does not follow you" />
-          <Row icon="eye-off" title="Likes stay secret" subtitle="Nobody hears of one unless they like you too" />
+          <Row icon="eye-off" title="Likes stay secret" subtitle="Until they like you too" />
         </RowsCard>
       </Section>
-      <View style={styles.action}>
-        <Button label="Set up dating" onPress={() => navigation.navigate('DatingSetup')} />
-        <Text variant="caption" tone="faint" centred>
-          For people aged {MIN_DATING_AGE} or over. Pause or delete at any time.
-        </Text>
-      </View>
     </Body>
   );
 }
@@ -55,5 +53,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   tag: { alignSelf: 'center' },
-  action: { gap: space.sm },
+  action: { minWidth: 200, marginTop: space.sm },
 });

@@ -3,6 +3,8 @@ import { drawFace } from './pictures.js';
 const WIDTH = 600;
 const HEIGHT = 800;
 
+const SMILES = ['variant03', 'variant14', 'variant17', 'variant22', 'variant23', 'variant25', 'variant30'];
+
 const POSES = [
   { gradient: ['#FFD3E8', '#DCC6FA'], faceOptions: {} },
   { gradient: ['#CDE9FF', '#D3F5E2'], faceOptions: { flip: true, body: ['variant08'] } },
@@ -17,6 +19,7 @@ export function drawPortrait({ name, gender, hairVariant }, poseIndex) {
     scale: 100,
     backgroundColor: ['transparent'],
     hair: [`variant${String(hairVariant).padStart(2, '0')}`],
+    lips: SMILES,
     beardProbability: gender === 'man' ? 30 : 0,
     gestureProbability: 0,
     ...faceOptions,

@@ -13,7 +13,18 @@ const createCard = (name) => ({
   distanceBand: 'under 1 km',
 });
 
-const PROFILE = { ...createCard('Me'), ageMin: 18, ageMax: 99, maxKm: 25, paused: false };
+const PHOTO_IDS = ['11111111-1111-4111-8111-111111111111', '22222222-2222-4222-8222-222222222222'];
+
+const PROFILE = {
+  ...createCard('Me'),
+  photoIds: PHOTO_IDS,
+  photos: PHOTO_IDS.map((id) => `https://pinfolk.example/${id}`),
+  interestedIn: ['woman'],
+  ageMin: 18,
+  ageMax: 99,
+  maxKm: 25,
+  paused: false,
+};
 
 const findTopCard = (name) => screen.findByText(`${name}, 30`);
 const neverRespond = () => new Promise(() => {});
@@ -111,4 +122,28 @@ test('a match made while the app was closed is displayed once, and marked seen',
 
   expect(screen.queryByText(/like each other/)).toBeNull();
   expect(requests).toContain('POST /dating/matches/chat-1/seen');
+});
+
+async function openEditor(sectionTitle, handlers) {
+  await openDeck(handlers);
+  fireEvent.press(screen.getByLabelText('Dating settings'));
+  fireEvent.press(await screen.findByText(sectionTitle));
+  await screen.findByLabelText('Save');
+}
+
+test('the age inputs receive strings, as a native TextInput requires', async () => {
+  await openEditor('Preferences');
+
+  expect(screen.getByLabelText('Youngest age')).toHaveProp('value', '18');
+});
+
+test('a screen reader can reorder photos without a drag', async () => {
+  const saveProfile = jest.fn(() => PROFILE);
+  await openEditor('Photos', { 'PUT /dating/profile': saveProfile });
+  fireEvent(screen.getByLabelText('Your photos'), 'layout', { nativeEvent: { layout: { width: 358 } } });
+  fireEvent(screen.getByLabelText('Photo 2'), 'accessibilityAction');
+  await pressAndSettle('Make main photo');
+  await pressAndSettle('Save');
+
+  expect(saveProfile).toHaveBeenCalledWith(expect.objectContaining({ body: { photoIds: PHOTO_IDS.toReversed() } }));
 });

@@ -1,4 +1,4 @@
-import { DATING_LIMITS } from '@pinfolk/common/schemas/dating';
+import { DATING_LIMITS, GENDERS } from '@pinfolk/common/schemas/dating';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { RowsCard } from '../../../components/Card';
@@ -23,7 +23,8 @@ const DELETE_CONFIRMATION = {
 };
 
 function formatPreferences({ interestedIn, ageMin, ageMax, maxKm }) {
-  const genders = interestedIn.map((gender) => GENDER_LABELS[gender].plural).join(', ');
+  const labels = interestedIn.map((gender) => GENDER_LABELS[gender].plural);
+  const genders = labels.length === GENDERS.length ? 'Everyone' : labels.join(', ');
   return `${genders} · ${ageMin} to ${ageMax} · ${maxKm} km`;
 }
 
@@ -67,7 +68,7 @@ function ProfileSettings({ profile }) {
           sends
           icon="pause"
           title="Pause dating"
-          subtitle="Hides your card and keeps your chats"
+          subtitle="Hides your card, keeps your chats"
           value={profile.paused}
           onChange={(paused) => saveProfile({ paused })}
         />

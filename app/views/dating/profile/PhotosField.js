@@ -37,7 +37,7 @@ export function PhotosField({ form }) {
   return (
     <>
       <FieldFrame hint={`Add 1 to ${DATING_LIMITS.photoCount} photos. Hold and drag to reorder them.`} error={error}>
-        <View onLayout={(event) => setGridWidth(event.nativeEvent.layout.width)}>
+        <View role="group" aria-label="Your photos" onLayout={(event) => setGridWidth(event.nativeEvent.layout.width)}>
           {gridWidth > 0 && (
             <View style={{ height: grid.height }}>
               {CELL_INDEXES.map((index) => (

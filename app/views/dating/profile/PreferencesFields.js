@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { TextField } from '../../../components/form/TextField';
-import { Section } from '../../../components/Section';
+import { Notice } from '../../../components/Notice';
 import { DISTANCE_OPTIONS_KM, GENDER_LABELS } from '../../../constants/dating';
 import { space } from '../../../constants/theme';
 import { AreaField } from './AreaField';
@@ -17,27 +17,18 @@ export function PreferencesFields({ form }) {
 
   return (
     <>
-      <Section title="Where">
-        <Card>
-          <AreaField control={control} />
-          <ChoiceField control={control} name="maxKm" label="Distance limit" options={DISTANCE_OPTIONS} />
-        </Card>
-      </Section>
-      <Section title="Who" note="You see someone only if you fit their preferences too. Nobody is shown yours.">
-        <Card>
-          <ChoiceField
-            multiple
-            control={control}
-            name="interestedIn"
-            label="Interested in"
-            options={INTEREST_OPTIONS}
-          />
-          <View style={styles.ageRange}>
-            <TextField name="ageMin" label="Youngest age" {...ageProps} />
-            <TextField name="ageMax" label="Oldest age" {...ageProps} />
-          </View>
-        </Card>
-      </Section>
+      <Card>
+        <ChoiceField multiple control={control} name="interestedIn" label="Interested in" options={INTEREST_OPTIONS} />
+        <AreaField control={control} />
+      </Card>
+      <Card>
+        <View style={styles.ageRange}>
+          <TextField name="ageMin" label="Youngest age" {...ageProps} />
+          <TextField name="ageMax" label="Oldest age" {...ageProps} />
+        </View>
+        <ChoiceField control={control} name="maxKm" label="Distance limit" options={DISTANCE_OPTIONS} />
+      </Card>
+      <Notice icon="lock-closed">Nobody is shown your preferences. You see someone only if you fit theirs too.</Notice>
     </>
   );
 }
