@@ -2,25 +2,28 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { corner, space } from '../constants/theme';
+import { corner, space, TOUCH } from '../constants/theme';
 import { themedStyles } from './contexts/ThemeContext';
 import { Icon } from './Icon';
 import { Text } from './Text';
+
+// Keeps the header's back button visible.
+const HEADER_CLEARANCE = TOUCH + 2 * space.md;
 
 function ToastCard({ message, detail, icon, tone, onPress }) {
   const styles = useStyles();
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 
-  function press() {
+  function handlePress() {
     Toast.hide();
     onPress?.();
   }
 
   return (
-    <Pressable role="status" onPress={press} style={styles.toast}>
+    <Pressable role="status" onPress={handlePress} style={[styles.toast, !onPress && styles.passive]}>
       <Icon name={icon} size={22} tone={tone} />
-      <View style={styles.words}>
+      <View style={styles.content}>
         <Text style={styles.message}>{message}</Text>
         {Boolean(detail) && (
           <Text variant="caption" tone="faint" numberOfLines={2}>
@@ -36,7 +39,7 @@ const config = { pinfolk: ({ isVisible, props }) => (isVisible ? <ToastCard {...
 
 /** Where the messages of `utils/toast` appear. */
 export function Toasts() {
-  return <Toast type="pinfolk" config={config} topOffset={useSafeAreaInsets().top + space.md} />;
+  return <Toast type="pinfolk" config={config} topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE} />;
 }
 
 const useStyles = themedStyles(({ floating }) => ({
@@ -49,6 +52,7 @@ const useStyles = themedStyles(({ floating }) => ({
     padding: space.lg,
     borderRadius: corner.lg,
   },
-  words: { flex: 1 },
+  passive: { pointerEvents: 'none' },
+  content: { flex: 1 },
   message: { fontWeight: '600' },
 }));
