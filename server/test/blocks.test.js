@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import {
+  blockMember,
   createChatFixture,
   getMessages,
   sendMessage,
@@ -16,8 +17,6 @@ import { assertInvalid, countStatuses } from '../../test/support/refusals.js';
 import { serverForFile } from '../../test/support/serverForFile.js';
 
 const server = await serverForFile();
-
-const blockMember = (blocker, target) => blocker.post('/blocks', { targetId: target.id, source: 'map' });
 
 test('a block rejects messages in both directions with the error of an unknown chat', async () => {
   const { alice, bob, aliceSocket, bobSocket, conversationId } = await createChatFixture(server);

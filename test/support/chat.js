@@ -4,6 +4,8 @@ import { createIsolatedPosition, signUpNearby } from './presence.js';
 export const sendRequest = (sender, recipient, note) =>
   sender.post('/requests', { toId: recipient.id, source: 'map', note });
 
+export const blockMember = (blocker, target) => blocker.post('/blocks', { targetId: target.id, source: 'map' });
+
 /** Opens a map chat between two members who can see each other, and returns the conversation id. */
 export async function startChat(sender, recipient, note) {
   const request = await sendRequest(sender, recipient, note);
@@ -17,9 +19,8 @@ export const sendMessage = (socket, conversationId, body, clientId = randomUUID(
 export const getMessages = async (member, conversationId, query) =>
   (await member.get(`/conversations/${conversationId}/messages?${new URLSearchParams(query)}`)).items;
 
-/** Signs up one visible member per profile, all in one cell that no other test uses. */
-export function signUpGroup(server, profiles) {
-  const position = createIsolatedPosition();
+/** Signs up one visible member per profile at `position`, by default a cell that no other test uses. */
+export function signUpGroup(server, profiles, position = createIsolatedPosition()) {
   return Promise.all(profiles.map((profile) => signUpNearby(server, profile, position)));
 }
 
