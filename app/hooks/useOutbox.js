@@ -63,7 +63,8 @@ export function useOutboxActions() {
       cacheMessage(queryClient, message);
       await discardMessage(clientId);
     } catch (error) {
-      showError(error);
+      // The offline banner already explains a connection failure.
+      if (error.code !== 'unreachable') showError(error);
       if (error.code === 'not_found') refreshChats();
       await replaceEntry(clientId, [{ ...entry, outboxStatus: 'failed' }]);
     }

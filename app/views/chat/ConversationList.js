@@ -20,7 +20,7 @@ export function ConversationList() {
         <EmptyState
           icon="chatbubbles"
           title="No chats yet"
-          message="A chat opens only when both people want it: after an accepted request, or a match."
+          message="A chat opens when a request is accepted, or when you match."
           action={{ label: 'See who is nearby', onPress: () => openTab(navigation, 'Map') }}
         />
       }

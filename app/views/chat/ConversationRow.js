@@ -35,12 +35,12 @@ export const ConversationRow = memo(function ConversationRow({ conversation, has
             <Text variant="strong" numberOfLines={1} style={styles.name}>
               {name}
             </Text>
-            {isDating && <DatingTag />}
-            <Text variant="caption" tone="faint" numberOfLines={1} style={styles.time}>
+            <Text variant="caption" tone="faint">
               {time}
             </Text>
           </View>
           <View style={styles.line}>
+            {isDating && <DatingTag />}
             <Text tone={preview.tone} numberOfLines={1} style={[styles.preview, unread > 0 && styles.unread]}>
               {preview.text}
             </Text>
@@ -56,8 +56,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md, paddingLeft: space.md },
   content: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  name: { flexShrink: 1 },
-  time: { flexShrink: 0, marginLeft: 'auto' },
+  name: { flex: 1 },
   preview: { flex: 1 },
   unread: { fontWeight: '600' },
 });

@@ -46,9 +46,7 @@ export function MessageList({ ref, conversation, thread }) {
   }
 
   function renderItem({ item, index }) {
-    if (item === INTRO_ITEM) {
-      return <ThreadIntro myNote={conversation.myNote} peerNote={conversation.peerNote} peerName={peerName} />;
-    }
+    if (item === INTRO_ITEM) return <ThreadIntro conversation={conversation} />;
     const previous = items[index - 1] === INTRO_ITEM ? undefined : items[index - 1];
     const labels = getMessageLabels(item, {
       previous,

@@ -53,7 +53,7 @@ export function RequestCard({ request, onOpenProfile }) {
         title={getFaceName(request.peer)}
         subtitle={formatExpiry(request.expiresAt)}
         trailing={request.source === 'dating' ? <DatingTag /> : undefined}
-        lines={1}
+        lines={2}
         onPress={onOpenProfile}
         style={styles.peer}
       />

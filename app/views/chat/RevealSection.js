@@ -19,7 +19,7 @@ export function RevealSection({ conversation }) {
   const [setReveal] = useAction(useSetReveal(id));
 
   return (
-    <Section title="Share with this person only" note="You can take it back at any time, but they may remember it.">
+    <Section title="Share with this person only" note="You can take it back, but they may remember it.">
       <View>
         {REVEAL_FIELDS.map((field) => (
           <SwitchRow

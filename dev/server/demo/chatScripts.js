@@ -62,13 +62,12 @@ export const CHAT_SCRIPTS = [
   },
 ];
 
-/** The pending requests of the demo logins. */
+/** The pending requests from residents to the demo logins. */
 export const REQUEST_SCRIPTS = [
-  { login: 'member', residentIndex: 16, incoming: true, note: 'New in town and looking for study company. Hello!' },
-  { login: 'member', residentIndex: 9, incoming: true },
-  { login: 'member', residentIndex: 21, incoming: false, note: 'Breakfast as an evening out sounds brilliant.' },
-  { login: 'organiser', residentIndex: 11, incoming: true, note: 'Could I help with your next dinner?' },
-  { login: 'staff', residentIndex: 25, incoming: true, note: 'Which wall do you climb at?' },
-  { login: 'dater', residentIndex: 30, incoming: true, note: 'I know exactly where the good dumplings are.' },
-  { login: 'moderator', residentIndex: 31, incoming: true, note: 'Another bridge person! Which is your favourite?' },
+  { login: 'member', residentIndex: 16, note: 'New in town and looking for study company. Hello!' },
+  { login: 'member', residentIndex: 9 },
+  { login: 'organiser', residentIndex: 11, note: 'Could I help with your next dinner?' },
+  { login: 'staff', residentIndex: 25, note: 'Which wall do you climb at?' },
+  { login: 'dater', residentIndex: 30, note: 'I know exactly where the good dumplings are.' },
+  { login: 'moderator', residentIndex: 31, note: 'Another bridge person! Which is your favourite?' },
 ];

@@ -39,8 +39,7 @@ async function seedConversation(ctx, memberIds, { lines, note, minutesAgo, unrea
   await markRead(ctx, memberIds.login, { conversationId, seq: lines.length - unreadCount });
 }
 
-async function seedRequest(ctx, { login, resident }, { incoming, note }) {
-  const [fromId, toId] = incoming ? [resident, login] : [login, resident];
+async function seedRequest(ctx, { login: toId, resident: fromId }, { note }) {
   // A demo login has no pin until it signs in, so an introduction provides the ground for the request.
   await ctx.models.Introduction.upsert({ viewerId: fromId, personId: toId, expiresAt: after(ctx.clock.now(), MINUTE) });
   await sendRequest(ctx, fromId, { toId, source: 'map', note });
