@@ -14,22 +14,16 @@ const SECTIONS = [
 /** The Events tab. Its `section` route param is the `value` of one of `SECTIONS`. */
 export function EventsScreen({ navigation, route }) {
   const section = route.params?.section ?? 'discover';
+  const showSection = (value) => navigation.setParams({ section: value });
 
   return (
     <Screen
       title="Events"
       actions={<IconButton icon="add" label="New event" onPress={() => navigation.navigate('EventEditor')} />}
-      below={
-        <Segmented
-          label="Events"
-          options={SECTIONS}
-          value={section}
-          onChange={(value) => navigation.setParams({ section: value })}
-        />
-      }
+      below={<Segmented label="Events" options={SECTIONS} value={section} onChange={showSection} />}
     >
       {section === 'discover' && <Discover />}
-      {section === 'tickets' && <TicketList />}
+      {section === 'tickets' && <TicketList onDiscover={() => showSection('discover')} />}
       {section === 'hosting' && <HostingList />}
     </Screen>
   );
