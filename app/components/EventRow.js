@@ -1,4 +1,5 @@
 import { formatPrice } from '@pinfolk/common/money';
+import { serverNow } from '../services/serverTime';
 import { formatNumber } from '../utils/format';
 import { EventRowLayout } from './EventRowLayout';
 
@@ -10,9 +11,10 @@ const STATUS_TAGS = {
   ended: { label: 'Ended', mood: 'neutral' },
 };
 
-function getStatusTag({ status, remaining }) {
+function getStatusTag({ status, remaining, startAt }) {
   if (status !== 'published') return STATUS_TAGS[status];
   if (remaining === 0) return { label: 'Sold out', mood: 'neutral' };
+  if (Date.parse(startAt) <= serverNow()) return { label: 'On now', mood: 'success' };
   return remaining <= FEW_SEATS ? { label: `${remaining} left`, mood: 'warning' } : undefined;
 }
 

@@ -10,7 +10,8 @@ import { Touchable } from './Touchable';
 
 /** A list card with an event's cover, start, title and location. `summary` and `tag` (Tag's props) are its last line. */
 export function EventRowLayout({ event, summary, tag, trailing, onPress }) {
-  const locations = [event.venueName, event.distanceBand, isOnline(event) && 'Online'].filter(Boolean);
+  const unbreakableDistance = event.distanceBand?.replace(/ /g, '\u00A0');
+  const locations = [event.venueName, unbreakableDistance, isOnline(event) && 'Online'].filter(Boolean);
 
   return (
     <Touchable onPress={onPress}>

@@ -80,6 +80,11 @@ describe('GET /events', () => {
     assert.deepEqual(await listTitles('/events', origin), ['Sooner', 'Later']);
   });
 
+  test('finds an event across longitude 180', async () => {
+    await publishEvent(organiser, { title: 'Chukotka', lat: 66, lng: -179.8 });
+    assert.deepEqual(await listTitles('/events', { lat: 66, lng: 179.8 }), ['Chukotka']);
+  });
+
   test('lists virtual and hybrid events as online', async () => {
     await publishEvent(organiser, { title: 'Origami virtual', ...ONLINE, ...createEventTimes(DAY) });
     await publishEvent(organiser, { title: 'Origami hybrid', ...ONLINE, mode: 'hybrid' });

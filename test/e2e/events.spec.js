@@ -52,8 +52,8 @@ test('a shared link opens its event after signing in', async ({ server, openPhon
 
   await phone.getByRole('textbox').fill(email);
   await phone.button('Send code').click();
-  await expect(phone.field('Code')).toBeVisible();
-  await phone.field('Code').fill(await readCode(server.url, email));
+  await expect(phone.field('6-digit code')).toBeVisible();
+  await phone.field('6-digit code').fill(await readCode(server.url, email));
   await expect(phone.heading(event.title)).toBeVisible();
 });
 

@@ -19,7 +19,7 @@ test('a new event is saved as a draft once its errors are fixed', async ({ serve
   await phone.button('Create an event').click();
   await phone.getByRole('radio', { name: 'Virtual' }).click();
   await phone.button('Save draft').click();
-  await expect(phone.text('Check what is marked in: About, Where, Tickets')).toBeVisible();
+  await expect(phone.text('Still to fix: About, Where, Tickets')).toBeVisible();
   await phone.inspect('editor-errors');
 
   await phone.field('Title').fill('Spanish Conversation Hour');

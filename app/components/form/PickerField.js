@@ -17,6 +17,7 @@ import { FieldFrame } from './FieldFrame';
 export function PickerField({ label, hint, error, icon, valueText, placeholder, onPress, onClear, children }) {
   const styles = useStyles();
   const displayText = valueText || placeholder;
+  const canClear = Boolean(onClear && valueText);
 
   return (
     <FieldFrame label={label} hint={hint} error={error}>
@@ -26,10 +27,9 @@ export function PickerField({ label, hint, error, icon, valueText, placeholder, 
           <Text tone={valueText ? 'text' : 'faint'} style={styles.value}>
             {displayText}
           </Text>
+          {!canClear && <Icon name="chevron-down" size={16} tone="faint" />}
         </Touchable>
-        {Boolean(onClear && valueText) && (
-          <IconButton kind="plain" icon="close-circle" label={`Clear ${label}`} onPress={onClear} />
-        )}
+        {canClear && <IconButton kind="plain" icon="close-circle" label={`Clear ${label}`} onPress={onClear} />}
       </View>
       {children}
     </FieldFrame>

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../components/contexts/ServicesContext';
 import { themedStyles } from '../../components/contexts/ThemeContext';
@@ -9,10 +9,10 @@ import { EventCover } from '../../components/EventCover';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { Body } from '../../components/Screen';
-import { corner, space } from '../../constants/theme';
+import { corner, space, TOUCH } from '../../constants/theme';
 
-const COVER_HEIGHT = 220;
-const HEADER_SCROLL_OFFSET = 130;
+const COVER_WINDOW_FRACTION = 0.26;
+const HEADER_HEIGHT = TOUCH + 2 * space.md;
 
 function ShareButton({ event, kind }) {
   const { share } = useServices();
@@ -45,8 +45,10 @@ function CoverButtons({ event }) {
 export function CoverScrollView({ event, children }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const coverHeight = Math.round(useWindowDimensions().height * COVER_WINDOW_FRACTION);
+  const headerScrollOffset = coverHeight - corner.xl - HEADER_HEIGHT;
   const [isPastCover, setIsPastCover] = useState(false);
-  const handleScroll = ({ nativeEvent }) => setIsPastCover(nativeEvent.contentOffset.y > HEADER_SCROLL_OFFSET);
+  const handleScroll = ({ nativeEvent }) => setIsPastCover(nativeEvent.contentOffset.y > headerScrollOffset);
 
   return (
     <>
@@ -58,7 +60,7 @@ export function CoverScrollView({ event, children }) {
         )}
       </View>
       <Body onScroll={handleScroll} scrollEventThrottle={16} style={styles.body}>
-        <EventCover event={event} style={{ height: top + COVER_HEIGHT }} />
+        <EventCover event={event} style={{ height: top + coverHeight }} />
         <View style={styles.content}>{children}</View>
       </Body>
     </>

@@ -27,7 +27,7 @@ export function ErrorSummary({ form }) {
   if (sectionTitles.length === 0) return null;
   return (
     <Text role="alert" variant="control" tone="danger" centred>
-      Check what is marked in: {sectionTitles.join(', ')}
+      Still to fix: {sectionTitles.join(', ')}
     </Text>
   );
 }

@@ -5,11 +5,18 @@ import { presentListedEvent } from './presenter.js';
 const RADIUS_KM = RADII_KM.at(-1);
 const RADIUS_DEGREES = RADIUS_KM / KM_PER_DEGREE;
 
-// The latitude range is redundant, but the planner has statistics for it and none for a cube. With it, a busy city is
-// read in start order and a quiet area through the latitude index.
+// The bounding box is redundant, but the indexes can test it without reading rows, and the planner has statistics for it.
 const WITHIN_RADIUS = `
-  lat between $lat::float8 - ${RADIUS_DEGREES} and $lat::float8 + ${RADIUS_DEGREES}
+  lat between $south and $north and lng between $west and $east
   and point <-> unit_vector($lat, $lng) <= ${chordLength(RADIUS_KM)}`;
+
+/** Returns a box that contains the search radius. It spans every longitude near a pole or longitude 180. */
+function getBoundingBox({ lat, lng }) {
+  const polewardLat = Math.min(90, Math.abs(lat) + RADIUS_DEGREES);
+  const lngRadius = RADIUS_DEGREES / Math.cos((polewardLat * Math.PI) / 180);
+  const [west, east] = Math.abs(lng) + lngRadius > 180 ? [-180, 180] : [lng - lngRadius, lng + lngRadius];
+  return { south: lat - RADIUS_DEGREES, north: lat + RADIUS_DEGREES, west, east };
+}
 
 // Wildcards are escaped after `searchable`, which can turn a full-width character into one.
 const buildTermCondition = (bindName) =>
@@ -32,7 +39,7 @@ export async function discoverEvents(ctx, { where, lat, lng, q, from, to, cursor
     to && 'start_at < $to',
     ...Object.keys(terms).map(buildTermCondition),
   ].filter(Boolean);
-  const bind = { now: ctx.clock.now(), from, to, ...origin, ...terms };
+  const bind = { now: ctx.clock.now(), from, to, ...origin, ...(origin && getBoundingBox(origin)), ...terms };
 
   const { rows, seats, next } = await findEventPage(ctx, { conditions, bind, cursor });
   return { items: rows.map((row) => presentListedEvent(ctx, row, { seats, origin })), next };

@@ -1,6 +1,6 @@
 import { readSeats } from '../seats/seats.js';
 
-/** The select list over `events` whose rows `presentListedEvent` accepts. Plain rows avoid building 100 models. */
+/** The select list over `events` whose rows `presentListedEvent` accepts. */
 export const LIST_COLUMNS = `
   events.id, title, mode, status, start_at as "startAt", end_at as "endAt", tz, venue_name as "venueName", lat, lng,
   capacity, currency,
@@ -9,8 +9,18 @@ export const LIST_COLUMNS = `
     select id, price_minor as "priceMinor", quantity, sold, held, sales_end as "salesEnd"
     from ticket_types where event_id = events.id) type) as "ticketTypes"`;
 
+/** Returns the rows of `sql`, which selects `LIST_COLUMNS`. One JSON value parses much faster than 100 rows or models. */
+export async function findListRows({ db }, sql, bind) {
+  const [{ rows }] = await db.rows(`select coalesce(json_agg(listed), '[]') as rows from (${sql}) listed`, bind);
+  for (const row of rows) {
+    row.startAt = new Date(row.startAt);
+    row.endAt = new Date(row.endAt);
+  }
+  return rows;
+}
+
 /**
- * Returns the seat counts of rows selected with `LIST_COLUMNS`.
+ * Returns the seat counts of rows from `findListRows`.
  * @returns {Promise<import('./presenter.js').Seats>}
  */
 export async function readListSeats(ctx, rows) {

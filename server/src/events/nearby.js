@@ -1,14 +1,15 @@
 import { chordLength, snapToCell } from '@pinfolk/common/geo';
 import { LIMITS } from '@pinfolk/common/limits';
-import { LIST_COLUMNS, readListSeats } from './listRows.js';
+import { findListRows, LIST_COLUMNS, readListSeats } from './listRows.js';
 import { presentListedEvent } from './presenter.js';
 
-// The bounding box ends the index scan at the radius where events are sparse. The extra row determines `more`.
+// The radius is applied after the limit: inside the subquery it makes the planner sort every event in range instead of
+// reading the index in distance order. The extra row determines `more`.
 const FIND_NEAREST = `
   select ${LIST_COLUMNS} from (
     select *, point <-> unit_vector($lat, $lng) as chord
     from events
-    where status = 'published' and end_at > $now and point <@ cube_enlarge(unit_vector($lat, $lng), $maxChord, 3)
+    where status = 'published' and end_at > $now
     order by chord
     limit ${LIMITS.pinsPerLayer + 1}
   ) events
@@ -18,7 +19,7 @@ const FIND_NEAREST = `
 /** Returns the published events within `radiusKm` that have not ended, nearest first. */
 export async function listNearbyEvents(ctx, { lat, lng, radiusKm }) {
   const origin = snapToCell({ lat, lng });
-  const fetchedRows = await ctx.db.rows(FIND_NEAREST, {
+  const fetchedRows = await findListRows(ctx, FIND_NEAREST, {
     ...origin,
     maxChord: chordLength(radiusKm),
     now: ctx.clock.now(),

@@ -1,7 +1,7 @@
 import { id } from '@pinfolk/common/schemas/fields';
 import { z } from 'zod';
 import { cutPage, PAGE_SIZE, readCursor } from '../db/paging.js';
-import { LIST_COLUMNS, readListSeats } from './listRows.js';
+import { findListRows, LIST_COLUMNS, readListSeats } from './listRows.js';
 
 const cursorSchema = z.object({ lastStartAt: z.iso.datetime().startsWith('20'), lastId: id });
 
@@ -22,7 +22,7 @@ export async function findEventPage(ctx, { conditions, bind, cursor, descending 
     where ${[...conditions, ...cursorConditions].join(' and ')}
     order by start_at ${direction}, id ${direction}
     limit ${PAGE_SIZE + 1}`;
-  const fetchedRows = await ctx.db.rows(sql, { ...bind, ...lastRow });
+  const fetchedRows = await findListRows(ctx, sql, { ...bind, ...lastRow });
   const { rows, next } = cutPage(fetchedRows, (row) => ({ lastStartAt: row.startAt, lastId: row.id }));
   return { rows, next, seats: await readListSeats(ctx, rows) };
 }

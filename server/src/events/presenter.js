@@ -57,15 +57,15 @@ export const presentEventSummary = (ctx, event) => ({
 export function presentListedEvent(ctx, event, { seats, origin }) {
   const { byType, total } = countRemaining(event, seats);
   const prices = listAdvertisedPrices(event.ticketTypes, byType, ctx.clock.now());
-  return {
-    ...presentEventSummary(ctx, event),
+  // On this hot path, Object.assign is several times faster than a spread followed by more properties.
+  return Object.assign(presentEventSummary(ctx, event), {
     capacity: event.capacity,
     remaining: total,
     currency: event.currency,
     minPriceMinor: Math.min(...prices),
     maxPriceMinor: Math.max(...prices),
     distanceBand: origin && distanceBand(distanceKm(origin, event)),
-  };
+  });
 }
 
 const presentTicketType = ({ currency, tz }, type, remaining) => ({

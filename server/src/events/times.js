@@ -2,6 +2,7 @@ import lookUpTimeZone from '@photostructure/tz-lookup';
 import { after, DAY, MINUTE } from '@pinfolk/common/time';
 import { formatZoneName } from '@pinfolk/common/timeZones';
 import { DateTime, IANAZone } from 'luxon';
+import { getOffsetMinutes } from './zoneOffsets.js';
 
 const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 const OFFSET_SUFFIX = /(Z|[+-]\d\d:\d\d)$/;
@@ -15,10 +16,8 @@ export const findTimeZone = ({ lat, lng }) => lookUpTimeZone(lat, lng);
 
 /** Returns the wall-clock time of `instant` in `tz`, such as `2027-03-20T19:00`. */
 export function toWallClock(instant, tz) {
-  const offsetMinutes = IANAZone.create(tz).offset(instant.getTime());
-  return after(instant, offsetMinutes * MINUTE)
-    .toISOString()
-    .slice(0, WALL_CLOCK_LENGTH);
+  const shiftedTime = after(instant, getOffsetMinutes(instant, tz) * MINUTE);
+  return shiftedTime.toISOString().slice(0, WALL_CLOCK_LENGTH);
 }
 
 /**

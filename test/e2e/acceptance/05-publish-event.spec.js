@@ -1,5 +1,6 @@
 import { moveBy } from '@pinfolk/common/geo';
 import { expect, test } from '../support/fixtures.js';
+import { getPin } from '../support/map.js';
 import { TOWN_CENTRE } from '../support/phone.js';
 import { pickPlace } from '../support/places.js';
 
@@ -31,7 +32,7 @@ test('acceptance check 5: a published event appears on the map within the chosen
 
   const neighbourPhone = await openPhone(await server.signUp());
   await neighbourPhone.getByRole('tab', { name: '5 km', exact: true }).click();
-  await expect(neighbourPhone.getByRole('button', { name: 'Supper for Two' })).toBeVisible();
+  await expect(getPin(neighbourPhone, 'Supper for Two')).toBeVisible();
   await neighbourPhone.getByRole('tab', { name: '1 km', exact: true }).click();
-  await expect(neighbourPhone.getByRole('button', { name: 'Supper for Two' })).toBeHidden();
+  await expect(getPin(neighbourPhone, 'Supper for Two')).toBeHidden();
 });

@@ -32,8 +32,9 @@ create index on events (cover_id) where cover_id is not null;
 -- These indexes are partial, so ended events add no cost to a search.
 create index on events using gist (point) where status = 'published';
 create index on events using gin (words gin_trgm_ops) where status = 'published';
-create index on events (start_at, id) where status = 'published';
-create index on events (lat) where status = 'published';
+-- The trailing columns let Discover filter by date and area inside the index.
+create index on events (start_at, id, end_at, lat, lng) where status = 'published';
+create index on events (lat, lng) where status = 'published';
 create index on events (end_at) where status = 'published';
 
 create table ticket_types (
