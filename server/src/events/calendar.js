@@ -1,12 +1,12 @@
 import { hasVenue } from '@pinfolk/common/schemas/events';
 import ical, { ICalEventStatus } from 'ical-generator';
 import { findEvent } from './events.js';
-import { shareUrl } from './presenter.js';
+import { presentEvent } from './presenter.js';
 
 /** Returns the iCalendar file of a public event. Times are in UTC, and the join URL is left out. */
 export async function buildCalendarFile(ctx, eventId) {
   const event = await findEvent(ctx, undefined, eventId);
-  const url = shareUrl(ctx, event.id);
+  const { description, shareUrl: url } = presentEvent(ctx, event, { seats: new Map() });
   const calendar = ical({ prodId: { company: 'Pinfolk', product: 'Events', language: 'EN' } });
   calendar.createEvent({
     // With a stable id and a rising sequence, importing the file again updates the entry instead of duplicating it.
@@ -16,7 +16,7 @@ export async function buildCalendarFile(ctx, eventId) {
     start: event.startAt,
     end: event.endAt,
     summary: event.title,
-    description: `${event.description}\n\n${url}`.trim(),
+    description: `${description}\n\n${url}`.trim(),
     location: hasVenue(event) ? { title: event.venueName, geo: { lat: event.lat, lon: event.lng } } : 'Online',
     status: event.status === 'cancelled' ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
     url,

@@ -6,6 +6,9 @@ import { toWallClock } from './times.js';
 
 /** @typedef {Map<string, { sold: number, held: number }>} Seats Keyed by ticket type id, as `readSeats` returns. */
 
+// The title and times remain, so that guests can still recognise the cancelled event.
+const HIDDEN_WHILE_SUSPENDED = { organiser: undefined, description: '', coverUrl: undefined };
+
 export const shareUrl = ({ settings }, eventId) => `${settings.PUBLIC_URL}/e/${eventId}`;
 
 const sumNumbers = (numbers) => numbers.reduce((total, number) => total + number, 0);
@@ -91,9 +94,10 @@ export function presentEvent(ctx, event, { seats, viewerId }) {
     ...presentListedEvent(ctx, event, { seats }),
     description: event.description,
     shareUrl: shareUrl(ctx, event.id),
-    organiser: organiser && !organiser.suspendedAt ? { id: organiser.id, handle: organiser.handle } : undefined,
+    organiser: organiser ? { id: organiser.id, handle: organiser.handle } : undefined,
     ticketTypes: event.ticketTypes.map((type, index) => presentTicketType(event, type, byType[index])),
     mine: isOrganiser,
+    ...(organiser?.suspendedAt && HIDDEN_WHILE_SUSPENDED),
     ...(isOrganiser && { coverId: event.coverId, sold: countSold(event, seats), removed: Boolean(event.removedAt) }),
   };
 }
