@@ -5,7 +5,7 @@ import { cutPage, PAGE_SIZE } from '../db/paging.js';
 import { readTimeCursor } from '../door/timeCursor.js';
 import { conflict, tooMany } from '../errors.js';
 import { findOwnEvent } from '../events/events.js';
-import { shareUrl } from '../events/presenter.js';
+import { getShareUrl } from '../events/presenter.js';
 import { sendToMember } from '../members/contact.js';
 import { notifyHolders } from '../tickets/notices.js';
 import { presentAnnouncement } from './presenter.js';
@@ -63,7 +63,7 @@ export async function deliverAnnouncement(ctx, { announcementId, eventId, member
   const { title, text } = announcement;
   await sendToMember(ctx, memberId, {
     subject: `An update about ${title}`,
-    text: [`From the organiser of ${title}:`, text, shareUrl(ctx, eventId)].join('\n\n'),
+    text: [`From the organiser of ${title}:`, text, getShareUrl(ctx, eventId)].join('\n\n'),
   });
 }
 

@@ -4,7 +4,7 @@ import { after, DAY } from '@pinfolk/common/time';
 import { conflict, notFound } from '../errors.js';
 import { findEvent, findOwnEvent } from '../events/events.js';
 import { presentEventSummary } from '../events/presenter.js';
-import { statusOf } from '../events/status.js';
+import { getEventStatus } from '../events/status.js';
 import { presentStaff } from './presenter.js';
 import { buildStaffCondition } from './staff.js';
 
@@ -18,7 +18,7 @@ export function createInvitation(ctx, organiserId, eventId) {
 
   return ctx.db.transaction(async (transaction) => {
     const event = await findOwnEvent(ctx, organiserId, eventId, transaction);
-    if (statusOf(ctx, event) !== 'published') {
+    if (getEventStatus(ctx, event) !== 'published') {
       throw conflict('event_not_open', 'Door staff can be invited from when an event is published until it ends');
     }
     await ctx.db.lock(`door staff ${eventId}`, transaction);

@@ -1,7 +1,7 @@
 import { distanceBand, distanceKm } from '@pinfolk/common/geo';
 import { getSalesStatus } from '@pinfolk/common/ticketSales';
 import { imageUrl } from '../images/presenter.js';
-import { statusOf } from './status.js';
+import { getEventStatus } from './status.js';
 import { toWallClock } from './times.js';
 
 /** @typedef {Map<string, { sold: number, held: number }>} Seats Keyed by ticket type id, as `readSeats` returns. */
@@ -9,7 +9,7 @@ import { toWallClock } from './times.js';
 // The title and times remain, so that guests can still recognise the cancelled event.
 const HIDDEN_WHILE_SUSPENDED = { organiser: undefined, description: '', coverUrl: undefined };
 
-export const shareUrl = ({ settings }, eventId) => `${settings.PUBLIC_URL}/e/${eventId}`;
+export const getShareUrl = ({ settings }, eventId) => `${settings.PUBLIC_URL}/e/${eventId}`;
 
 const sumNumbers = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
@@ -42,7 +42,7 @@ export const presentEventSummary = (ctx, event) => ({
   title: event.title,
   coverUrl: imageUrl(ctx, event.cover?.address),
   mode: event.mode,
-  status: statusOf(ctx, event),
+  status: getEventStatus(ctx, event),
   startAt: event.startAt,
   endAt: event.endAt,
   tz: event.tz,
@@ -93,7 +93,7 @@ export function presentEvent(ctx, event, { seats, viewerId }) {
   return {
     ...presentListedEvent(ctx, event, { seats }),
     description: event.description,
-    shareUrl: shareUrl(ctx, event.id),
+    shareUrl: getShareUrl(ctx, event.id),
     organiser: organiser ? { id: organiser.id, handle: organiser.handle } : undefined,
     ticketTypes: event.ticketTypes.map((type, index) => presentTicketType(event, type, byType[index])),
     mine: isOrganiser,

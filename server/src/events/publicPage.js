@@ -5,7 +5,7 @@ import { html } from '../http/page.js';
 import { readSeats } from '../seats/seats.js';
 import { findVisibleEvent } from './events.js';
 import { presentEvent } from './presenter.js';
-import { describeWhen, formatEventDay, formatEventHours } from './times.js';
+import { formatEventTime, formatEventDay, formatEventHours } from './times.js';
 
 const LOCALE = 'en-GB';
 const STATUS_NOTICES = { cancelled: 'This event has been cancelled.', ended: 'This event has ended.' };
@@ -18,7 +18,7 @@ const NOT_FOUND_PAGE = {
 };
 
 function renderPreviewTags(event) {
-  const summary = STATUS_NOTICES[event.status] ?? `${describeWhen(event)} · ${event.venueName ?? 'Online'}`;
+  const summary = STATUS_NOTICES[event.status] ?? `${formatEventTime(event)} · ${event.venueName ?? 'Online'}`;
   // A venue may be a home, so the page is for those who have its link and is kept out of search engines.
   return html`<meta name="robots" content="noindex" />
     <meta name="description" content="${summary}" />

@@ -1,7 +1,7 @@
 import { Op } from 'sequelize';
 
 /** Returns `ended` as soon as `endAt` has passed, whether or not `endPastEvents` has stored it. */
-export const statusOf = ({ clock }, { status, endAt }) =>
+export const getEventStatus = ({ clock }, { status, endAt }) =>
   status === 'published' && endAt <= clock.now() ? 'ended' : status;
 
 export const endPastEvents = ({ models, clock }) =>

@@ -42,4 +42,4 @@ export function formatEventHours({ startAt, endAt, tz }) {
   return `${start} to ${end}, ${formatZoneName(tz)}`;
 }
 
-export const describeWhen = (event) => `${formatEventDay(event)}, ${formatEventHours(event)}`;
+export const formatEventTime = (event) => `${formatEventDay(event)}, ${formatEventHours(event)}`;

@@ -1,6 +1,6 @@
 import { conflict, invalid, Refusal } from '../errors.js';
 import { findOwnEvent } from '../events/events.js';
-import { statusOf } from '../events/status.js';
+import { getEventStatus } from '../events/status.js';
 import { getPayee } from '../payments/accounts.js';
 import { lockSeats } from '../seats/seats.js';
 
@@ -17,7 +17,7 @@ export async function lockOwnEvent(ctx, organiserId, eventId, transaction) {
 
 /** Throws 409 when `event` is cancelled or has ended. */
 export function assertEditable(ctx, event) {
-  const status = statusOf(ctx, event);
+  const status = getEventStatus(ctx, event);
   if (status === 'cancelled') throw conflict('event_cancelled', 'This event has been cancelled');
   if (status === 'ended') throw conflict('event_ended', 'This event has ended');
 }

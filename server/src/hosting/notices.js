@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { isOnline } from '@pinfolk/common/schemas/events';
 import { conflict } from '../errors.js';
-import { shareUrl } from '../events/presenter.js';
-import { describeWhen } from '../events/times.js';
+import { getShareUrl } from '../events/presenter.js';
+import { formatEventTime } from '../events/times.js';
 import { sendToMember } from '../members/contact.js';
 import { notifyHolders } from '../tickets/notices.js';
 
@@ -33,10 +33,10 @@ export async function sendChangeNotice(ctx, { memberId, eventId, revision }) {
   const lines = [
     `The time or place of ${event.title} has changed. Your ticket is still valid.`,
     '',
-    `When: ${describeWhen(event)}`,
+    `When: ${formatEventTime(event)}`,
     `Where: ${locations.join(' and ')}`,
     '',
-    shareUrl(ctx, eventId),
+    getShareUrl(ctx, eventId),
   ];
   await sendToMember(ctx, memberId, { subject: `${event.title} has changed`, text: lines.join('\n') });
 }
@@ -48,7 +48,7 @@ export async function sendCancellationNotice(ctx, { memberId, eventId }) {
   ctx.live.send(memberId, 'event:update', { eventId });
   const tickets = await ctx.models.Ticket.findAll({ where: { eventId, holderId: memberId }, attributes: ['orderId'] });
   const sentences = [
-    `${event.title} (${describeWhen(event)}) has been cancelled.`,
+    `${event.title} (${formatEventTime(event)}) has been cancelled.`,
     'Your tickets are no longer valid.',
     tickets.some((ticket) => ticket.orderId) && 'What you paid will be refunded in full through PayPal.',
   ];

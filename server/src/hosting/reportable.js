@@ -1,5 +1,5 @@
 import { findVisibleEvent } from '../events/events.js';
-import { describeWhen } from '../events/times.js';
+import { formatEventTime } from '../events/times.js';
 import { cancelUpcomingEvents } from './cancellation.js';
 import { replaceCover } from './editing.js';
 
@@ -9,7 +9,7 @@ export const reportableEvent = {
     const event = await findVisibleEvent(ctx, reporterId, eventId);
     if (!event) return null;
     const lines = [
-      { label: 'When', text: describeWhen(event) },
+      { label: 'When', text: formatEventTime(event) },
       { label: 'Venue', text: event.venueName },
       { label: 'Description', text: event.description },
       ...event.ticketTypes.map(({ name }) => ({ label: 'Ticket', text: name })),

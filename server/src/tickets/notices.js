@@ -1,6 +1,6 @@
 import { formatReference } from '@pinfolk/common/ticketReference';
-import { shareUrl } from '../events/presenter.js';
-import { describeWhen } from '../events/times.js';
+import { getShareUrl } from '../events/presenter.js';
+import { formatEventTime } from '../events/times.js';
 import { addJobs } from '../jobs/addJobs.js';
 import { sendToContact } from '../members/contact.js';
 
@@ -31,13 +31,13 @@ export async function sendTicketConfirmation(ctx, { ticketIds }) {
   const ticketsLabel = tickets.length === 1 ? 'Your ticket' : `Your ${tickets.length} tickets`;
   const lines = [
     `You are going to ${booking.title}.`,
-    describeWhen(booking),
+    formatEventTime(booking),
     booking.mode === 'virtual' ? 'Online' : booking.venueName,
     '',
     `${ticketsLabel}, also in Pinfolk under My Tickets:`,
     ...tickets.map(({ reference, typeName }) => `${formatReference(reference)} (${typeName})`),
     '',
-    shareUrl(ctx, booking.eventId),
+    getShareUrl(ctx, booking.eventId),
   ];
   await sendToContact(ctx, booking, { subject: `${ticketsLabel} for ${booking.title}`, text: lines.join('\n') });
 }
