@@ -25,17 +25,14 @@ test('the map and the list show the same three layers, nearest first', async ({ 
 
 test('a cluster zooms in until it splits, and a shared cell opens a picker', async ({ server, openPhone }) => {
   const lectureHall = moveBy(DOWNTOWN, 0.4, 0);
-  const [student] = await Promise.all([
-    signUpNearby(server, {}, lectureHall),
-    signUpNearby(server, {}, lectureHall),
-    signUpNearby(server, {}, moveBy(lectureHall, 0.2, 0)),
-  ]);
+  const positions = [...Array(5).fill(lectureHall), moveBy(lectureHall, 0.2, 0)];
+  const [student] = await Promise.all(positions.map((position) => signUpNearby(server, {}, position)));
   const phone = await openPhone(await server.signUp({ onMap: true }));
 
-  await getPin(phone, '3 people').click();
-  await getPin(phone, '2 people').click();
+  await getPin(phone, '6 people').click();
+  await getPin(phone, '5 people').click();
   const picker = phone.getByRole('dialog', { name: 'In this spot' });
-  await expect(picker.getByRole('button')).toHaveCount(2);
+  await expect(picker.getByRole('button')).toHaveCount(5);
   await phone.inspect('map-cluster');
   await picker.getByRole('button', { name: student.handle }).click();
   await expect(phone.getByRole('dialog', { name: student.handle })).toBeVisible();

@@ -2,12 +2,13 @@ import { HERE_FOR } from '@pinfolk/common/mapFace';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { space, TOUCH } from '../../constants/theme';
+import { HereForFilter } from './HereForFilter';
 import { LAYERS } from './layers';
 
 export const LAYER_CHIPS_HEIGHT = TOUCH + 2 * space.sm;
 
 /** @param {{ filters: ReturnType<typeof import('./useMapFilters').useMapFilters> }} props */
-export function LayerChips({ filters: { layers, toggleLayer, hereFor } }) {
+export function LayerChips({ filters: { layers, toggleLayer, hereFor, setHereFor } }) {
   return (
     <ScrollView
       horizontal
@@ -15,6 +16,7 @@ export function LayerChips({ filters: { layers, toggleLayer, hereFor } }) {
       style={styles.row}
       contentContainerStyle={styles.chips}
     >
+      <HereForFilter value={hereFor} onChange={setHereFor} />
       {Object.entries(LAYERS).map(([layer, { label, icon }]) => (
         <Chip
           key={layer}
@@ -22,6 +24,7 @@ export function LayerChips({ filters: { layers, toggleLayer, hereFor } }) {
           label={layer === 'people' && hereFor ? `${label} · ${HERE_FOR[hereFor]}` : label}
           selected={layers.includes(layer)}
           onPress={() => toggleLayer(layer)}
+          style={styles.chip}
         />
       ))}
     </ScrollView>
@@ -30,5 +33,6 @@ export function LayerChips({ filters: { layers, toggleLayer, hereFor } }) {
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  chip: { paddingHorizontal: 10 },
+  chips: { gap: 6, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

@@ -69,12 +69,7 @@ export function MapScreen({ navigation }) {
         />
       )}
       {origin && (
-        <MapToolbar
-          filters={filters}
-          canFilterPeople={results.activeLayers.includes('people')}
-          isListMode={isListMode}
-          onToggleMode={() => setIsListMode(!isListMode)}
-        />
+        <MapToolbar filters={filters} isListMode={isListMode} onToggleMode={() => setIsListMode(!isListMode)} />
       )}
       {clusterIds && (
         <ClusterSheet

@@ -6,7 +6,7 @@ import { useServices } from '../../components/contexts/ServicesContext';
 import { useTheme } from '../../components/contexts/ThemeContext';
 import { fitCameraToCircle } from '../../components/map/camera';
 import { space } from '../../constants/theme';
-import { clusterItems, getExpansionCamera } from './clusters';
+import { clusterItems, getExpansionCamera, isSmallCluster } from './clusters';
 import { createClusterMarker, createOwnPositionMarker, createSearchedPlaceMarker } from './markers';
 
 // Fractions of the shorter side of the unobscured map.
@@ -18,7 +18,7 @@ const EXPANDED_CLUSTER_FILL_RATIO = 0.6;
  * @param {object} props
  * @param {import('./layers').MapItem[]} props.items
  * @param {{ top: number, bottom: number }} props.padding The heights of the controls that overlay the map.
- * @param {(items: import('./layers').MapItem[]) => void} props.onOpenCluster Called when zooming cannot split a cluster.
+ * @param {(items: import('./layers').MapItem[]) => void} props.onOpenCluster Opens the picker.
  */
 export function NearbyMap({ items, origin, radiusKm, padding, onOpenItem, onOpenCluster }) {
   const { MapView } = useServices();
@@ -38,6 +38,7 @@ export function NearbyMap({ items, origin, radiusKm, padding, onOpenItem, onOpen
 
   function handleClusterPress(cluster) {
     if (cluster.items.length === 1) return onOpenItem(cluster.items[0]);
+    if (isSmallCluster(cluster)) return onOpenCluster(cluster.items);
     const expansionCamera = getExpansionCamera(cluster, viewportSize * EXPANDED_CLUSTER_FILL_RATIO);
     return expansionCamera ? moveCamera(expansionCamera) : onOpenCluster(cluster.items);
   }

@@ -47,6 +47,21 @@ export function PromotionPin({ category }) {
   );
 }
 
+/** Adds a "+2" badge to the pin in `children`. */
+export function StackedPin({ extraCount, children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.stack}>
+      {children}
+      <View style={styles.badge}>
+        <Text variant="tiny" tone={fixed.white} allowFontScaling={false}>
+          +{extraCount}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
 /** Takes the colour of the first of `layers`, and shows a dot for each of the others. */
 export function ClusterPin({ count, layers: [mainLayer, ...otherLayers] }) {
   const styles = useStyles();
@@ -95,10 +110,30 @@ const useStyles = themedStyles(({ colors }) => ({
     boxShadow: `0 1px 3px ${fixed.pinShadow}`,
   },
   tile: { height: 36, flexDirection: 'row', gap: space.xs, paddingHorizontal: 7, borderRadius: 13 },
+  stack: { padding: space.xs },
+  badge: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    paddingHorizontal: space.xs,
+    paddingVertical: 1,
+    borderRadius: corner.pill,
+    borderWidth: 1.5,
+    borderColor: fixed.white,
+    backgroundColor: fixed.ink,
+  },
   cluster: { minWidth: 41, height: 41, paddingHorizontal: space.xs },
   dots: { position: 'absolute', top: -6, right: -6, flexDirection: 'row' },
   dot: { width: 15, height: 15, marginLeft: -4, borderRadius: corner.pill, borderWidth: 2, borderColor: fixed.white },
-  halo: { ...centred, width: 56, height: 56, borderRadius: corner.pill, backgroundColor: fixed.hereHalo },
+  halo: {
+    ...centred,
+    width: 58,
+    height: 58,
+    borderRadius: corner.pill,
+    borderWidth: 1,
+    borderColor: fixed.here,
+    backgroundColor: fixed.hereHalo,
+  },
   ownPosition: { width: 20, height: 20, backgroundColor: fixed.here },
   searchedPlace: { width: 28, height: 28, backgroundColor: fixed.ink },
   people: { backgroundColor: colors.accent },

@@ -61,7 +61,7 @@ export function VisibilitySheet({ onClose }) {
           sends
           icon="locate"
           title="Rough position"
-          subtitle={`Your pin is within about ${me.roughPosition ? '1 km' : '100 m'}`}
+          subtitle={`To within about ${me.roughPosition ? '1 km' : '100 m'}`}
           value={me.roughPosition}
           onChange={actions.setRoughPosition}
         />

@@ -4,7 +4,8 @@ import { fitCameraToCircle, TILE_SIZE } from '../../components/map/camera';
 
 /** @typedef {{ lat: number, lng: number, items: import('./layers').MapItem[] }} Cluster */
 
-const CLUSTER_RADIUS_POINTS = 48;
+const CLUSTER_RADIUS_POINTS = 46;
+const MAX_SMALL_CLUSTER_SIZE = 4;
 const WORLD_BOUNDS = [-180, -90, 180, 90];
 
 // At this zoom, adjacent 100 m cells are further apart than the cluster radius at every latitude.
@@ -31,6 +32,9 @@ export function clusterItems(items, zoom) {
     return { lat, lng, items: indexes.map((index) => items[index]) };
   });
 }
+
+/** A small cluster is drawn as the pin of one of its items, and opens the picker without zooming. */
+export const isSmallCluster = ({ items }) => items.length <= MAX_SMALL_CLUSTER_SIZE;
 
 /**
  * Returns the camera that spreads `cluster` over `diameterPoints`, or null if zooming in would not split it.

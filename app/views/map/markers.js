@@ -1,10 +1,11 @@
 import { getFaceName } from '@pinfolk/common/faces';
 import { formatPinLabel } from '../../utils/eventTimes';
+import { isSmallCluster } from './clusters';
 import { describeItems, getItemLayers } from './layers';
-import { ClusterPin, EventPin, OwnPositionPin, PersonPin, PromotionPin, SearchedPlacePin } from './Pins';
+import { ClusterPin, EventPin, OwnPositionPin, PersonPin, PromotionPin, SearchedPlacePin, StackedPin } from './Pins';
 
 // Reference points are lowest, so that they never intercept a tap on a pin.
-const Z_INDEX = { referencePoint: 0, item: 1, cluster: 2 };
+const REFERENCE_POINT_Z_INDEX = 0;
 
 /** The `key`, `label` and `renderContent` of a single item's MapMarker, by layer. */
 const MARKER_BUILDERS = {
@@ -25,17 +26,38 @@ const MARKER_BUILDERS = {
   }),
 };
 
+/** Returns the item that represents a small cluster: an event, else a photo, else a promotion, else the nearest. */
+const getFeaturedItem = (items) =>
+  items.find(({ layer }) => layer === 'events') ??
+  items.find(({ data }) => data.photoUrl) ??
+  items.find(({ layer }) => layer === 'promotions') ??
+  items[0];
+
+function buildSmallClusterMarker(items) {
+  const { layer, data } = getFeaturedItem(items);
+  const featured = MARKER_BUILDERS[layer](data);
+  if (items.length === 1) return featured;
+  return {
+    key: `${featured.key}:${items.length}`,
+    label: describeItems(items),
+    renderContent: (redraw) => <StackedPin extraCount={items.length - 1}>{featured.renderContent(redraw)}</StackedPin>,
+  };
+}
+
+const buildLargeClusterMarker = (items) => ({
+  key: `${items[0].id}:${describeItems(items)}`,
+  label: describeItems(items),
+  renderContent: () => <ClusterPin count={items.length} layers={getItemLayers(items)} />,
+});
+
 /**
  * @param {import('./clusters').Cluster} cluster
  * @returns {import('../../services/device/MapView').MapMarker}
  */
-export function createClusterMarker({ lat, lng, items }, onPress) {
-  const [{ id, layer, data }] = items;
-  if (items.length === 1) return { ...MARKER_BUILDERS[layer](data), lat, lng, zIndex: Z_INDEX.item, onPress };
-
-  const label = describeItems(items);
-  const renderContent = () => <ClusterPin count={items.length} layers={getItemLayers(items)} />;
-  return { key: `${id}:${label}`, label, renderContent, lat, lng, zIndex: Z_INDEX.cluster, onPress };
+export function createClusterMarker(cluster, onPress) {
+  const { lat, lng, items } = cluster;
+  const appearance = isSmallCluster(cluster) ? buildSmallClusterMarker(items) : buildLargeClusterMarker(items);
+  return { ...appearance, lat, lng, zIndex: items.length, onPress };
 }
 
 export const createOwnPositionMarker = ({ lat, lng }) => ({
@@ -44,7 +66,7 @@ export const createOwnPositionMarker = ({ lat, lng }) => ({
   renderContent: () => <OwnPositionPin />,
   lat,
   lng,
-  zIndex: Z_INDEX.referencePoint,
+  zIndex: REFERENCE_POINT_Z_INDEX,
 });
 
 export const createSearchedPlaceMarker = ({ name, lat, lng }) => ({
@@ -53,5 +75,5 @@ export const createSearchedPlaceMarker = ({ name, lat, lng }) => ({
   renderContent: () => <SearchedPlacePin />,
   lat,
   lng,
-  zIndex: Z_INDEX.referencePoint,
+  zIndex: REFERENCE_POINT_Z_INDEX,
 });

@@ -4,7 +4,7 @@ import { LAYERS } from './layers';
 
 /**
  * A line of status over the map, with an optional next step.
- * @typedef {{ icon: string, text: string, action?: { label: string, onPress: () => unknown, sends?: boolean } }} MapNotice
+ * @typedef {{ icon: string, text: string, action?: object }} MapNotice `action` holds Button props.
  */
 
 /**
@@ -40,10 +40,16 @@ export function getPeopleNotice(location, { isVisible, goVisible }) {
 export function getEmptyNotice({ activeLayers }, { radiusKm, setRadiusKm }) {
   if (activeLayers.length === 0) return { icon: 'layers', text: 'Switch on a layer to see more' };
   const widerRadiusKm = RADII_KM.find((candidate) => candidate > radiusKm);
+  const layerNames = activeLayers.map((layer) => LAYERS[layer].plural);
+  const subject = layerNames.length === Object.keys(LAYERS).length ? 'Nothing' : `No ${layerNames.join(' or ')}`;
   return {
     icon: 'telescope',
-    text: `Nothing within ${radiusKm} km`,
-    action: widerRadiusKm && { label: `Try ${widerRadiusKm} km`, onPress: () => setRadiusKm(widerRadiusKm) },
+    text: `${subject} within ${radiusKm} km`,
+    action: widerRadiusKm && {
+      label: `Try ${widerRadiusKm} km`,
+      kind: 'soft',
+      onPress: () => setRadiusKm(widerRadiusKm),
+    },
   };
 }
 
@@ -55,7 +61,7 @@ export const getErrorNotice = ({ refetch }) => ({
 });
 
 /** @returns {MapNotice} */
-export const getTruncationNotice = ({ truncatedLayers }) => ({
-  icon: 'layers',
-  text: `Showing the nearest ${truncatedLayers.map((layer) => `${LIMITS.pinsPerLayer} ${LAYERS[layer].plural}`).join(' and ')}.`,
-});
+export function getTruncationNotice({ truncatedLayers }) {
+  const counts = truncatedLayers.map((layer) => `${LIMITS.pinsPerLayer} ${LAYERS[layer].plural}`);
+  return { icon: 'layers', text: `Showing the nearest ${counts.join(' and ')}.` };
+}

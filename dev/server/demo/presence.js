@@ -6,16 +6,16 @@ const CLOCK_POLL_INTERVAL_MS = SECOND;
 
 // Successive multiples of this angle spread points evenly around the centre.
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
-const NEAREST_KM = 0.35;
-const DISTANCE_GROWTH_FACTOR = 1.055;
+const NEAREST_KM = 0.36;
+const DISTANCE_STEP_KM = 0.07;
 const SHORE_EAST_KM = 0.85;
 
 // These residents share one cell, which exercises the cluster picker.
-const LECTURE_HALL = { residentCount: 9, eastKm: 0.15, northKm: -0.72 };
+const LECTURE_HALL = { residentCount: 12, eastKm: 0.15, northKm: -0.72 };
 
 /** Returns `[eastKm, northKm]` on a spiral that is dense near the centre. Points in the lake are mirrored inland. */
 function getSpiralOffset(index) {
-  const distanceKm = NEAREST_KM * DISTANCE_GROWTH_FACTOR ** index;
+  const distanceKm = NEAREST_KM + DISTANCE_STEP_KM * index;
   const eastKm = distanceKm * Math.cos(index * GOLDEN_ANGLE);
   const northKm = distanceKm * Math.sin(index * GOLDEN_ANGLE);
   const shoreEastKm = SHORE_EAST_KM - 0.4 * Math.max(0, northKm);
