@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { createErrorReply } from '@pinfolk/dev-server/paypal/resources';
 
 /**
@@ -38,4 +39,20 @@ export async function refundAtPayPal(server, order, value) {
   const record = await readPayPalRecord(server, order);
   const refund = { value: value ?? record.purchaseUnit.amount.value };
   await server.paypal.store.updateOrder(record.id, ({ refunds }) => refunds.push(refund));
+}
+
+/** Asserts that each order is paid if it was charged, refunded if it was refunded once, and otherwise neither. */
+export async function assertMatchesPayPal({ paypal, ctx }) {
+  const records = new Map((await paypal.store.listOrders()).map((record) => [record.purchaseUnit.custom_id, record]));
+  for (const { id, status } of await ctx.models.Order.findAll({ attributes: ['id', 'status'], raw: true })) {
+    const record = records.get(id);
+    const actual = { id, status, isCharged: Boolean(record?.capture), refundCount: record?.refunds.length ?? 0 };
+    const isRefunded = status === 'refunded';
+    assert.deepEqual(actual, {
+      id,
+      status,
+      isCharged: isRefunded || status === 'paid',
+      refundCount: isRefunded ? 1 : 0,
+    });
+  }
 }
