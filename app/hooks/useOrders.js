@@ -1,5 +1,5 @@
 import { SECOND } from '@pinfolk/common/time';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useApi } from '../components/contexts/SessionContext';
 import { useRefresh } from './useRefresh';
 
@@ -14,12 +14,13 @@ const isInProgress = (order) => order.status === 'held' || order.payment === 'pr
 
 export const fetchActiveHolds = async (api) => (await api.get('/me/holds')).items;
 
-/** Queries the member's order that holds seats at `eventId`. Its data is null when there is none. Never cached. */
+/** Queries the member's order that holds seats at `eventId`. Its data is null when there is none. */
 export function useActiveHold(eventId) {
   const api = useApi();
   return useQuery({
     queryKey: ['orders', 'hold', eventId],
     queryFn: async () => (await fetchActiveHolds(api)).find((order) => order.eventId === eventId) ?? null,
+    // A cached hold would reopen Checkout on an order that has since ended.
     gcTime: 0,
   });
 }
@@ -44,7 +45,7 @@ export function useCreateOrder() {
       return await api.post('/orders', body, PAYPAL_REQUEST_OPTIONS);
     } finally {
       // A refusal such as "Sold out" also means that the cached seat counts are stale.
-      refresh('events');
+      refresh('events', 'orders');
     }
   };
 }
@@ -52,7 +53,7 @@ export function useCreateOrder() {
 /** Returns the mutation that captures an order by id, unless its hold has ended. It waits while the app is offline. */
 export function useCaptureOrder() {
   const api = useApi();
-  const queryClient = useQueryClient();
+  const refresh = useRefresh();
   return useMutation({
     async mutationFn(orderId) {
       const order = await api.get(`/orders/${orderId}`);
@@ -60,6 +61,6 @@ export function useCaptureOrder() {
       if (order.status === 'held') await api.post(`/orders/${orderId}/capture`, undefined, PAYPAL_REQUEST_OPTIONS);
     },
     retry: (failureCount, error) => error.status === 0 && failureCount < 3,
-    onSettled: (_data, _error, orderId) => queryClient.invalidateQueries({ queryKey: getOrderKey(orderId) }),
+    onSettled: () => refresh('orders'),
   });
 }

@@ -117,8 +117,8 @@ describe('after kill -9', () => {
   }
 
   /** Runs one sweep, two minutes later, in a new server whose own stand-in reads the stored PayPal orders. */
-  async function restartAndReconcile({ databaseUrl, exitCode }) {
-    await exitCode;
+  async function restartAndReconcile({ databaseUrl, child }) {
+    await waitUntil(() => child.signalCode === 'SIGKILL');
     const { ctx, close } = await startDevServer({ environment: { DATABASE_URL: databaseUrl, PORT: await getPort() } });
     await ctx.clock.advance(120);
     await reconcileDueOrders(ctx).finally(close);

@@ -1,12 +1,11 @@
 import { LIMITS } from '@pinfolk/common/limits';
 import { formatMoney } from '@pinfolk/common/money';
+import { SALES_STATUS_LABELS } from '@pinfolk/common/ticketSales';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
-
-const UNAVAILABLE_LABELS = { upcoming: 'Not on sale yet', closed: 'Sales closed', open: 'Sold out' };
 
 const Stepper = ({ line: { name, qty, maxQty }, onChange }) => (
   <View style={styles.stepper}>
@@ -20,11 +19,11 @@ const Stepper = ({ line: { name, qty, maxQty }, onChange }) => (
 
 /** @param {{ line: import('./selection').SelectionLine, currency: string, onChange: (qty: number) => void }} props */
 export function QuantityRow({ line, currency, onChange }) {
-  const { name, priceMinor, availableCount, saleState } = line;
+  const { name, priceMinor, availableCount, salesStatus } = line;
   const price = formatMoney(priceMinor, currency);
 
   if (availableCount === 0) {
-    const tag = <Tag label={UNAVAILABLE_LABELS[saleState]} mood="neutral" style={styles.tag} />;
+    const tag = <Tag label={SALES_STATUS_LABELS[salesStatus]} mood="neutral" style={styles.tag} />;
     return <Row title={name} subtitle={price} trailing={tag} />;
   }
   return (

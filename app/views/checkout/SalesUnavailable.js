@@ -4,7 +4,7 @@ import { Body } from '../../components/Screen';
 
 const EXPLANATIONS = {
   cancelled: { icon: 'close-circle', title: 'Event cancelled', message: 'The organiser has called this event off.' },
-  upcoming: { icon: 'time', title: 'Not on sale yet', message: 'The event’s page says when tickets go on sale.' },
+  notOpen: { icon: 'time', title: 'Not on sale yet', message: 'The event’s page says when tickets go on sale.' },
   closed: { icon: 'lock-closed', title: 'Sales have closed', message: 'Tickets for this event are no longer on sale.' },
   soldOut: {
     icon: 'ticket',
@@ -15,8 +15,8 @@ const EXPLANATIONS = {
 
 function getReason(event, lines) {
   if (event.status === 'cancelled') return 'cancelled';
-  if (event.status === 'ended' || lines.every((line) => line.saleState === 'closed')) return 'closed';
-  return event.remaining > 0 && lines.some((line) => line.saleState === 'upcoming') ? 'upcoming' : 'soldOut';
+  if (event.status === 'ended' || lines.every((line) => line.salesStatus === 'closed')) return 'closed';
+  return lines.some((line) => line.salesStatus === 'not_open') ? 'notOpen' : 'soldOut';
 }
 
 /**

@@ -1,16 +1,12 @@
 import { LIMITS } from '@pinfolk/common/limits';
 import { countSeats } from '@pinfolk/common/orderLines';
+import { getSalesStatus } from '@pinfolk/common/ticketSales';
 
 /**
  * A paid ticket type with the buyer's choice.
  * @typedef {import('@pinfolk/common/orderLines').PricedLine & { availableCount: number, maxQty: number,
- *   saleState: 'upcoming' | 'open' | 'closed' }} SelectionLine
+ *   salesStatus: ReturnType<typeof getSalesStatus> }} SelectionLine
  */
-
-function getSaleState({ salesStart, salesEnd }, now) {
-  if (salesStart && now < Date.parse(salesStart)) return 'upcoming';
-  return salesEnd && now >= Date.parse(salesEnd) ? 'closed' : 'open';
-}
 
 /**
  * Returns one line per paid ticket type of `event`, with `quantities` reduced to what can be bought at `now`.
@@ -24,12 +20,20 @@ export function buildSelection(event, quantities, heldLines, now) {
   let unallocatedCount = Math.min(LIMITS.ticketsPerOrder, event.remaining + countSeats(heldLines));
   const lines = [];
   for (const type of event.ticketTypes.filter(({ priceMinor }) => priceMinor > 0)) {
-    const saleState = getSaleState(type, now);
     const heldCount = countSeats(heldLines.filter((line) => line.ticketTypeId === type.id));
-    const availableCount = saleState === 'open' ? type.remaining + heldCount : 0;
+    const remaining = type.remaining + heldCount;
+    const salesStatus = getSalesStatus({ ...type, remaining }, now);
+    const availableCount = salesStatus === 'on_sale' ? remaining : 0;
     const qty = Math.min(quantities[type.id] ?? 0, availableCount, unallocatedCount);
     unallocatedCount -= qty;
-    lines.push({ ticketTypeId: type.id, name: type.name, priceMinor: type.priceMinor, qty, availableCount, saleState });
+    lines.push({
+      ticketTypeId: type.id,
+      name: type.name,
+      priceMinor: type.priceMinor,
+      qty,
+      availableCount,
+      salesStatus,
+    });
   }
   return lines.map((line) => ({ ...line, maxQty: Math.min(line.availableCount, line.qty + unallocatedCount) }));
 }

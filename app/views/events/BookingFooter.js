@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { space } from '../../constants/theme';
 import { useEventTickets } from '../../hooks/useEventTickets';
 import { useNow } from '../../hooks/useNow';
+import { useActiveHold } from '../../hooks/useOrders';
 import { useRsvp } from '../../hooks/useTickets';
 import { showToast } from '../../utils/toast';
 
@@ -49,6 +50,7 @@ export function BookingFooter({ event }) {
   const navigation = useNavigation();
   const now = useNow(SECOND);
   const tickets = useEventTickets(event.id);
+  const hold = useActiveHold(event.id).data;
   const hasRsvp = tickets.some((ticket) => !ticket.orderId);
 
   const statuses = event.ticketTypes.map((type) => getSalesStatus(type, now));
@@ -57,6 +59,17 @@ export function BookingFooter({ event }) {
   const freeTypes = typesOnSale.filter((type) => type.priceMinor === 0);
   const canBuy = paidTypes.length > 0;
   const canRsvp = freeTypes.length > 0 && !hasRsvp;
+
+  const openCheckout = () => navigation.navigate('Checkout', { eventId: event.id });
+
+  // The member's own hold can be what sold the event out, so it takes precedence.
+  if (hold && now < Date.parse(hold.heldUntil)) {
+    return (
+      <Footer>
+        <Button label="Return to your order" icon="time" onPress={openCheckout} />
+      </Footer>
+    );
+  }
 
   if (!canBuy && !canRsvp) {
     if (tickets.length > 0) return null;
@@ -70,7 +83,6 @@ export function BookingFooter({ event }) {
     );
   }
 
-  const openCheckout = () => navigation.navigate('Checkout', { eventId: event.id });
   return (
     <Footer style={styles.footer}>
       {canBuy !== canRsvp && <LowestPrice types={canBuy ? paidTypes : freeTypes} />}

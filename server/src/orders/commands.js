@@ -26,8 +26,8 @@ function parsePayoutArguments(args) {
   const currency = args.at(-1).toUpperCase();
   if (!Object.hasOwn(CURRENCIES, currency))
     throw new Error(`CURRENCY "${args.at(-1)}" is not a supported currency code.`);
-  const { minor: amountMinor, problem } = parsePrice(args.at(-2), currency);
-  if (!amountMinor) throw new Error(`AMOUNT "${args.at(-2)}" is not valid. ${problem ?? 'It must be more than 0.'}`);
+  const { priceMinor: amountMinor, error } = parsePrice(args.at(-2), currency);
+  if (!amountMinor) throw new Error(`AMOUNT "${args.at(-2)}" is not valid. ${error ?? 'It must be more than 0.'}`);
   // The shell splits a phone number that contains spaces into several arguments.
   return { identifier: args.slice(0, -2).join(''), amountMinor, currency };
 }
