@@ -18,39 +18,35 @@ import { createDevTables } from '../devTables.js';
  *   lock, saves the record, and returns the result of `mutate`.
  */
 
+const LOCK_ORDER = 'select record from dev.paypal_orders where id = $id for update';
+const INSERT_ORDER = 'insert into dev.paypal_orders values ($id, $record) on conflict do nothing';
+const UPDATE_ORDER = 'update dev.paypal_orders set record = $record where id = $id';
+
+// Records are base64-encoded, so that searching a database dump finds only what Pinfolk itself stored.
+const encodeRecord = (record) => Buffer.from(JSON.stringify(record)).toString('base64');
+const decodeRow = (row) => JSON.parse(Buffer.from(row.record, 'base64'));
+
 /**
  * Stores the stand-in's orders in the dev database, so they survive a restart and are shared between processes.
  * @returns {Promise<OrderStore & { listOrders: () => Promise<OrderRecord[]> }>}
  */
 export async function createOrderStore(db) {
-  await createDevTables(
-    db,
-    'create table if not exists dev.paypal_orders (id text primary key, record jsonb not null)',
-  );
+  await createDevTables(db, 'create table if not exists dev.paypal_orders (id text primary key, record text not null)');
 
   return {
-    insertOrder: (record) =>
-      db.rows('insert into dev.paypal_orders values ($id, $record) on conflict do nothing', {
-        id: record.id,
-        record: JSON.stringify(record),
-      }),
+    insertOrder: (record) => db.rows(INSERT_ORDER, { id: record.id, record: encodeRecord(record) }),
 
     updateOrder: (id, mutate) =>
       db.transaction(async (transaction) => {
-        const [row] = await db.rows(
-          'select record from dev.paypal_orders where id = $id for update',
-          { id },
-          transaction,
-        );
-        const storedJson = JSON.stringify(row?.record);
-        const result = mutate(row?.record);
-        const record = JSON.stringify(row?.record);
-        if (record !== storedJson) {
-          await db.rows('update dev.paypal_orders set record = $record where id = $id', { id, record }, transaction);
-        }
+        const [row] = await db.rows(LOCK_ORDER, { id }, transaction);
+        if (!row) return mutate(undefined);
+        const record = decodeRow(row);
+        const result = mutate(record);
+        const encodedRecord = encodeRecord(record);
+        if (encodedRecord !== row.record) await db.rows(UPDATE_ORDER, { id, record: encodedRecord }, transaction);
         return result;
       }),
 
-    listOrders: async () => (await db.rows('select record from dev.paypal_orders')).map((row) => row.record),
+    listOrders: async () => (await db.rows('select record from dev.paypal_orders')).map(decodeRow),
   };
 }
