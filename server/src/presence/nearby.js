@@ -13,17 +13,16 @@ const IS_VISIBLE_TO_VIEWER = `
 
 const PRESENCE_COLUMNS = 'person.card, person.lat, person.lng, person.links_until as "linksUntil"';
 
-// The bounding box ends the index scan at the radius in sparse areas. Ties are ordered by id, because index order would
-// reveal who moved last. The extra row shows whether the result is truncated.
+// The radius applies after the limit. As an index condition it makes the planner read and sort every row in range, in
+// place of the nearest-neighbour scan. Ties are ordered by id, because index order would reveal who moved last.
+// The extra row shows whether the result is truncated.
 const FIND_NEAREST = `
   select search.ordinal::int, viewer.lat, viewer.lng, (
     select coalesce(json_agg(sorted), '[]') from (
       select card, lat, lng, "linksUntil" from (
         select person.member_id, person.vector <-> viewer.vector as chord, ${PRESENCE_COLUMNS}
         from presences person
-        where person.vector <@ cube_enlarge(viewer.vector, search.max_chord, 3)
-          and ($hereFor::text is null or person.here_for = $hereFor)
-          and ${IS_VISIBLE_TO_VIEWER}
+        where ($hereFor::text is null or person.here_for = $hereFor) and ${IS_VISIBLE_TO_VIEWER}
         order by chord
         limit ${LIMITS.pinsPerLayer + 1}
       ) nearest
