@@ -97,6 +97,9 @@ test('a member who accepts a shared invitation has the scanner until the organis
   await staffPhone.inspect('door-invitation');
   await staffPhone.button('Accept invitation').click();
   await expect(staffPhone.text('Works with no signal')).toBeVisible();
+  await staffPhone.button('Enter code').click();
+  await staffPhone.field('Ticket reference').fill('ZZZZ-ZZZZ');
+  await staffPhone.inspect('scanner-manual-entry');
 
   await expect(organiserPhone.text(staff.handle)).toBeVisible();
   await organiserPhone.inspect('door-staff');
@@ -104,6 +107,6 @@ test('a member who accepts a shared invitation has the scanner until the organis
   await organiserPhone.button('Remove').click();
   await expect(organiserPhone.heading('Only you can scan')).toBeVisible();
 
-  await enterCode(staffPhone, 'ZZZZ-ZZZZ');
+  await staffPhone.keyboard.press('Enter');
   await expect(staffPhone.heading('You cannot scan this event')).toBeVisible();
 });

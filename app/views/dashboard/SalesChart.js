@@ -1,19 +1,19 @@
-import { parseISO } from 'date-fns/parseISO';
 import { View } from 'react-native';
 import { themedStyles } from '../../components/contexts/ThemeContext';
 import { Text } from '../../components/Text';
 import { space } from '../../constants/theme';
 import { formatCount } from '../../utils/format';
+import { createWallClockFormatter } from '../../utils/wallClock';
 import { StatCard } from './StatCards';
 
-const DAY_FORMAT = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short' });
+const formatDayAndMonth = createWallClockFormatter({ day: 'numeric', month: 'short' });
 
-const BUCKET_FORMATS = {
-  hour: new Intl.DateTimeFormat(undefined, { hour: 'numeric' }),
-  day: DAY_FORMAT,
-  week: DAY_FORMAT,
-  month: new Intl.DateTimeFormat(undefined, { month: 'short', year: 'numeric' }),
-  year: new Intl.DateTimeFormat(undefined, { year: 'numeric' }),
+const BUCKET_FORMATTERS = {
+  hour: createWallClockFormatter({ hour: 'numeric' }),
+  day: formatDayAndMonth,
+  week: formatDayAndMonth,
+  month: createWallClockFormatter({ month: 'short', year: 'numeric' }),
+  year: createWallClockFormatter({ year: 'numeric' }),
 };
 
 function Caption({ children }) {
@@ -24,7 +24,7 @@ function Caption({ children }) {
   );
 }
 
-/** @param {{ sales: { unit: keyof BUCKET_FORMATS, buckets: { startLocal: string, sold: number }[] } }} props */
+/** @param {{ sales: { unit: keyof BUCKET_FORMATTERS, buckets: { startLocal: string, sold: number }[] } }} props */
 export function SalesChart({ sales: { unit, buckets } }) {
   const styles = useStyles();
   if (buckets.length === 0) {
@@ -35,7 +35,7 @@ export function SalesChart({ sales: { unit, buckets } }) {
     );
   }
 
-  const formatBucket = ({ startLocal }) => BUCKET_FORMATS[unit].format(parseISO(startLocal));
+  const formatBucket = ({ startLocal }) => BUCKET_FORMATTERS[unit](startLocal);
   const maxSold = Math.max(1, ...buckets.map((bucket) => bucket.sold));
   const description = buckets.map((bucket) => `${formatBucket(bucket)}: ${bucket.sold}`).join(', ');
 

@@ -1,4 +1,4 @@
-import { formatMoney } from '@pinfolk/common/money';
+import { formatMoney, formatPrice } from '@pinfolk/common/money';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Tag } from '../../components/Tag';
@@ -61,7 +61,7 @@ export function TicketTypesCard({ stats: { ticketTypes, currency } }) {
             <Text variant="strong" style={styles.shrink}>
               {name}
               <Text variant="caption" tone="faint">
-                {` · ${priceMinor === 0 ? 'Free' : formatMoney(priceMinor, currency)}`}
+                {` · ${formatPrice(priceMinor, currency)}`}
               </Text>
             </Text>
             <Text tone="muted">{`${formatNumber(sold)}/${formatNumber(quantity)}`}</Text>

@@ -13,7 +13,7 @@ import { useScanner } from '../../hooks/useScanner';
 import { isAccessLost } from '../../services/door/sync';
 import { formatNumber } from '../../utils/format';
 import { showToast } from '../../utils/toast';
-import { ManualEntrySheet } from './ManualEntrySheet';
+import { ManualEntryFooter } from './ManualEntryFooter';
 import { ScannerStatus } from './ScannerStatus';
 import { useScanFlow } from './useScanFlow';
 import { VerdictView } from './VerdictView';
@@ -23,6 +23,16 @@ const formatProgress = ({ checkedIn, sold }) => `${formatNumber(checkedIn)} of $
 function getCameraHint({ isChecking, isRepeatInView }) {
   if (isChecking) return 'Checking…';
   return isRepeatInView ? 'Just scanned. Show the next ticket.' : 'Point at a ticket’s QR code';
+}
+
+function ActionsFooter({ isChecking, onEnterCode, onFindGuest }) {
+  const sharedProps = { kind: 'soft', disabled: isChecking, style: styles.action };
+  return (
+    <Footer style={styles.footer}>
+      <Button {...sharedProps} icon="keypad" label="Enter code" busy={isChecking} onPress={onEnterCode} />
+      <Button {...sharedProps} icon="search" label="Find guest" onPress={onFindGuest} />
+    </Footer>
+  );
 }
 
 function Scanner({ navigation, eventId, scanner }) {
@@ -59,27 +69,16 @@ function Scanner({ navigation, eventId, scanner }) {
             onRetry={retryList}
           />
         </View>
-        <Footer style={styles.footer}>
-          <Button
-            kind="soft"
-            icon="keypad"
-            label="Enter code"
-            busy={flow.isChecking}
-            disabled={flow.isChecking}
-            onPress={() => setIsTyping(true)}
-            style={styles.action}
+        {isTyping ? (
+          <ManualEntryFooter onSubmit={flow.submitCode} onClose={() => setIsTyping(false)} />
+        ) : (
+          <ActionsFooter
+            isChecking={flow.isChecking}
+            onEnterCode={() => setIsTyping(true)}
+            onFindGuest={() => navigation.navigate('FindGuest', { eventId })}
           />
-          <Button
-            kind="soft"
-            icon="search"
-            label="Find guest"
-            disabled={flow.isChecking}
-            onPress={() => navigation.navigate('FindGuest', { eventId })}
-            style={styles.action}
-          />
-        </Footer>
+        )}
       </View>
-      {isTyping && <ManualEntrySheet onSubmit={flow.submitCode} onClose={() => setIsTyping(false)} />}
       {flow.verdict && (
         <VerdictView
           verdict={flow.verdict}

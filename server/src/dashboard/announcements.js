@@ -71,7 +71,7 @@ export async function listAnnouncements(ctx, organiserId, eventId, cursor) {
   await findOwnEvent(ctx, organiserId, eventId);
   const position = readTimeCursor(cursor);
   const fetched = await ctx.db.rows(LIST_ANNOUNCEMENTS, { eventId, ...position });
-  const { rows, next } = cutPage(fetched, ({ sentAt, id }) => ({ time: sentAt, id }));
+  const { rows, next } = cutPage(fetched, ({ sentAt, id }) => [sentAt, id]);
   return { items: rows.map(presentAnnouncement), next };
 }
 

@@ -20,7 +20,7 @@ export async function readAttendeePage({ db }, eventId, { q, status, cursor, pag
   const position = readTimeCursor(cursor);
   const bind = { eventId, status, limit: pageSize + 1, ...position, ...(q && bindGuestSearch(q)) };
   const fetched = await db.rows(buildPageSql({ q, status }), bind);
-  return cutPage(fetched, ({ bookedAt, id }) => ({ time: bookedAt, id }), pageSize);
+  return cutPage(fetched, ({ bookedAt, id }) => [bookedAt, id], pageSize);
 }
 
 export async function listAttendees(ctx, organiserId, eventId, query) {

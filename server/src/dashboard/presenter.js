@@ -1,3 +1,4 @@
+import { countSeats } from '@pinfolk/common/orderLines';
 import { presentGuest } from '../door/presenter.js';
 import { toWallClock } from '../events/times.js';
 
@@ -40,7 +41,7 @@ export const presentAttendee = (row) => ({
   order: row.orderId
     ? {
         id: row.orderId,
-        ticketCount: sumField(row.lines, 'qty'),
+        ticketCount: countSeats(row.lines),
         totalMinor: row.totalMinor,
         currency: row.currency,
         refund: row.refundState ?? undefined,

@@ -18,7 +18,7 @@ export async function listConflicts(ctx, memberId, eventId, cursor) {
   await findDoorEvent(ctx, memberId, eventId);
   const position = readTimeCursor(cursor);
   const fetched = await ctx.db.rows(LIST_CONFLICTS, { eventId, ...position });
-  const { rows: tickets, next } = cutPage(fetched, ({ flaggedAt, id }) => ({ time: flaggedAt, id }));
+  const { rows: tickets, next } = cutPage(fetched, ({ flaggedAt, id }) => [flaggedAt, id]);
 
   const scans = await ctx.models.Scan.findAll({
     where: { ticketId: tickets.map((ticket) => ticket.id), admitted: true },

@@ -1,10 +1,10 @@
-import { id } from '@pinfolk/common/schemas/fields';
-import { z } from 'zod';
+import { timeCursorSchema } from '../db/newestFirst.js';
 import { readCursor } from '../db/paging.js';
 
-const positionSchema = z.object({ time: z.iso.datetime().refine((time) => Date.parse(time) > 0), id });
+const FIRST_POSITION = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
-const FIRST_POSITION = { time: 'infinity', id: '00000000-0000-0000-0000-000000000000' };
-
-/** Returns the `{ time, id }` after which a page starts, in a list sorted by both in descending order. */
-export const readTimeCursor = (cursor) => readCursor(cursor, positionSchema) ?? FIRST_POSITION;
+/** Returns the bound values `{ time, id }` after which a page starts, in SQL sorted by both in descending order. */
+export function readTimeCursor(cursor) {
+  const [time, id] = readCursor(cursor, timeCursorSchema) ?? FIRST_POSITION;
+  return { time, id };
+}

@@ -110,6 +110,15 @@ describe('online', () => {
     expect((await scanCode(VALID.code)).result).toBe('already_used');
   });
 
+  test('undoing a waiting scan syncs it first, so that a later sync cannot reverse the undo', async () => {
+    const { scanCode, undoCheckIn, post } = setUpScanner({ isOnline: false });
+    await scanCode(VALID.code);
+    onlineManager.setOnline(true);
+    post.mockResolvedValue({ items: [] });
+    await undoCheckIn(VALID.code);
+    expect(post.mock.calls.map(([path]) => path.split('/').at(-1))).toEqual(['sync', 'undo']);
+  });
+
   test('a 403 rejects, with no fallback to the saved list', async () => {
     const { scanCode, post } = setUpScanner({ isOnline: true });
     post.mockRejectedValue(new ApiError(403, { code: 'not_door_staff' }));
