@@ -57,7 +57,7 @@ export function OwnCode() {
             />
             <Section
               title="Whoever scans it sees"
-              note="They can send you a chat request. Your location is not shared."
+              note="They can send you a chat request. The code carries no location."
             >
               <Card>
                 <PersonCard person={mapFace(me)} />

@@ -17,7 +17,7 @@ export function EmptyDeck({ profile }) {
       <EmptyState
         icon="telescope"
         title="Nobody new for now"
-        message={`You are looking for people aged ${ageMin} to ${ageMax} within ${maxKm} km. Widen that, or come back later.`}
+        message={`You are looking for people aged ${ageMin} to ${ageMax} within ${maxKm} km.`}
         action={widerKm ? widenAction : undefined}
       >
         <Button

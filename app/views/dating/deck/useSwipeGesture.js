@@ -16,7 +16,10 @@ const RETURN_SPRING = { duration: 350, dampingRatio: 0.75 };
 
 /**
  * Drives a card's drag, return and exit animations. Calls `onSwipe(liked)` once, after the card has left the screen.
- * @param {{ card: import('../../../hooks/useDeck').DeckCard, isEnabled: boolean, onSwipe: (liked: boolean) => void }} options
+ * @param {object} options
+ * @param {import('../../../hooks/useDeck').DeckCard} options.card
+ * @param {boolean} options.isEnabled
+ * @param {(liked: boolean) => void} options.onSwipe
  */
 export function useSwipeGesture({ card, isEnabled, onSwipe }) {
   const exitDistance = useWindowDimensions().width * 1.6;
