@@ -6,7 +6,8 @@ import { createTicketType, publishEvent } from './events.js';
 
 const INSERT_MEMBERS = `
   insert into members (id, email, handle, created_at)
-  select id, id || '@example.com', 'Guest-' || id, now() from (select gen_random_uuid() as id from generate_series(1, $count)) ids
+  select id, id || '@example.com', 'Guest-' || left(id::text, 8), now()
+  from (select gen_random_uuid() as id from generate_series(1, $count)) ids
   returning id, email`;
 
 /** Returns clients for `count` new members. It bypasses the sign-in flow, which is too slow for dozens of buyers. */

@@ -9,6 +9,7 @@ import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
 import { Body, Footer } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
 import { useMe } from '../../hooks/useMe';
 import { useNow } from '../../hooks/useNow';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -68,11 +69,14 @@ export function TicketSelection({ event, previousOrder, onSubmit }) {
             returnKeyType="done"
           />
         </Card>
-        <Notice icon="eye">PayPal tells the seller your name and email address. Pinfolk does not keep them.</Notice>
+        <Notice icon="time">Your seats are held for 10 minutes while you pay.</Notice>
       </Body>
       <Footer>
         <TotalLine lines={lines} currency={event.currency} />
         <Button sends icon="logo-paypal" label="Pay with PayPal" disabled={seatCount === 0} onPress={handlePay} />
+        <Text variant="caption" tone="faint" centred>
+          PayPal tells the seller your name and email.
+        </Text>
       </Footer>
     </>
   );

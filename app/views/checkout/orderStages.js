@@ -41,7 +41,7 @@ const STAGES = {
     icon: 'time',
     mood: 'neutral',
     title: 'Your seats were released',
-    message: 'You were not charged. Seats are held for 10 minutes at most.',
+    message: 'You were not charged. Start again to hold new seats.',
   },
   refunding: {
     icon: 'arrow-undo',
@@ -53,7 +53,7 @@ const STAGES = {
     icon: 'arrow-undo',
     mood: 'success',
     title: 'Payment refunded',
-    message: 'PayPal has returned it in full. It can take a few days to reach your card or bank.',
+    message: 'The full amount can take a few days to reach your card or bank.',
   },
 };
 

@@ -33,10 +33,10 @@ export async function findOwnOrder(ctx, buyerId, orderId) {
   return order;
 }
 
-/** Returns the buyer's orders that still hold seats, newest first, for the app to resume. */
+/** Returns the buyer's payable orders that still hold seats, newest first, for the app to resume. */
 export async function listActiveHolds(ctx, buyerId) {
   const orders = await ctx.models.Order.findAll({
-    where: { buyerId, status: 'held', heldUntil: { [Op.gt]: ctx.clock.now() } },
+    where: { buyerId, status: 'held', heldUntil: { [Op.gt]: ctx.clock.now() }, approveUrl: { [Op.ne]: null } },
     order: [['createdAt', 'desc']],
     limit: PAGE_SIZE,
   });

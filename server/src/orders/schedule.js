@@ -6,12 +6,15 @@ export const FIRST_CHECK_DELAY_MS = MINUTE;
 // An attempt that appeared to fail is checked for this long, in case PayPal completes it late.
 const FAILED_CAPTURE_WATCH_MS = HOUR;
 
-// Claiming an order schedules its next check, with exponential backoff up to an hour, so a crash loses nothing.
+// Claiming an order schedules its next check, so a crash loses nothing. The delay doubles up to an hour, except for an
+// unsettled payment that can still get its seats.
 const CLAIM_DUE_ORDERS = `
   with due as materialized (
     select id from orders where check_at <= $now order by check_at limit $batchSize for no key update skip locked)
   update orders set check_count = check_count + 1,
-    check_at = $now::timestamptz + least(2 ^ least(check_count, 6), 60) * interval '1 minute'
+    check_at = $now::timestamptz + interval '1 minute' * case
+      when status = 'held' and payment_state in ('capturing', 'pending') then 1
+      else least(2 ^ least(check_count, 6), 60) end
   from due where orders.id = due.id
   returning orders.id`;
 
