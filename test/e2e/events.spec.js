@@ -109,6 +109,17 @@ test('an open Event Detail shows a cancellation to a ticket holder', async ({ se
   await phone.inspect('event-cancelled');
 });
 
+test('Event Detail stays readable offline, with RSVP disabled', async ({ server, openPhone }) => {
+  const event = await publishEvent(await server.signUp());
+  const phone = await openPhone(await server.signUp(), { link: event.shareUrl });
+  await expect(phone.button('RSVP')).toBeEnabled();
+
+  phone.signal.drop();
+  await expect(phone.button('RSVP')).toBeDisabled();
+  await expect(phone.heading(event.title)).toBeVisible();
+  await phone.inspect('event-offline');
+});
+
 test('the public page links to the app', async ({ server, openPhone }) => {
   const event = await publishEvent(await server.signUp(), { ticketTypes: [createTicketType()] });
   const phone = await openPhone();

@@ -61,6 +61,17 @@ test('a phone in Berlin enters the sales window of a New York event in New York 
   expect(ticketTypes[0].salesStart).toBe('2027-03-20T14:00:00.000Z');
 });
 
+test('a price of TWD 99.50 is refused with the reason', async ({ server, openPhone }) => {
+  const organiser = await server.signUp();
+  const phone = await openEditor(openPhone, organiser, await createDraft(organiser));
+
+  await phone.button('Currency: US dollar (USD)').click();
+  await phone.getByRole('radio', { name: 'New Taiwan dollar' }).click();
+  await phone.field('Price (TWD)').fill('99.50');
+  await phone.button('Publish').click();
+  await expect(phone.text('PayPal takes whole amounts only in TWD')).toBeVisible();
+});
+
 test('a ticket type with bookings returns to the form when its removal is refused', async ({ server, openPhone }) => {
   const organiser = await server.signUp();
   const event = await publishEvent(organiser, { ticketTypes: [createTicketType()] });

@@ -8,13 +8,16 @@ import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 
+const SELECTED_ICON = { name: 'radio-button-on', tone: 'accentText' };
+const UNSELECTED_ICON = { name: 'radio-button-off', tone: 'track' };
+
 function CurrencySheet({ selectedCode, onSelect, onClose }) {
   return (
     <Sheet label="Currency" onClose={onClose}>
       <Text role="heading" variant="heading">
         Currency
       </Text>
-      <Text tone="muted">Tickets are paid for through PayPal, which takes only these currencies.</Text>
+      <Text tone="muted">Tickets are paid for through PayPal, so the price must be in one of these.</Text>
       <View role="radiogroup" aria-label="Currency">
         {Object.entries(CURRENCIES).map(([code, { name }]) => (
           <Row
@@ -23,7 +26,7 @@ function CurrencySheet({ selectedCode, onSelect, onClose }) {
             aria-checked={code === selectedCode}
             title={name}
             subtitle={code}
-            trailing={code === selectedCode && <Icon name="checkmark-circle" size={24} tone="accentText" />}
+            trailing={<Icon size={24} {...(code === selectedCode ? SELECTED_ICON : UNSELECTED_ICON)} />}
             onPress={() => onSelect(code)}
           />
         ))}
@@ -33,7 +36,8 @@ function CurrencySheet({ selectedCode, onSelect, onClose }) {
 }
 
 export function CurrencyField({ control }) {
-  const { field, fieldState } = useController({ control, name: 'currency' });
+  // The currency determines how many decimals a price may have, so a change revalidates the ticket types.
+  const { field, fieldState } = useController({ control, name: 'currency', rules: { deps: 'ticketTypes' } });
   const [isOpen, setIsOpen] = useState(false);
 
   function openSheet() {

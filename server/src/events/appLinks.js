@@ -1,10 +1,15 @@
 // These must match `BUNDLE_ID` and `LINKED_PATHS` in app/describeApp.js.
 const BUNDLE_ID = 'app.pinfolk';
-const LINKED_PATHS = ['/e/*', '/door/*'];
+const APPLE_PATH_RULES = [
+  // The app hands this file to Safari, which offers to add it to the calendar.
+  { '/': '/e/*/calendar.ics', exclude: true },
+  { '/': '/e/*' },
+  { '/': '/door/*' },
+];
 
 /** Returns the iOS association file. It lists no app until `APPLE_TEAM_ID` is set. */
 export function presentAppleAssociation({ settings: { APPLE_TEAM_ID } }) {
-  const app = { appIDs: [`${APPLE_TEAM_ID}.${BUNDLE_ID}`], components: LINKED_PATHS.map((path) => ({ '/': path })) };
+  const app = { appIDs: [`${APPLE_TEAM_ID}.${BUNDLE_ID}`], components: APPLE_PATH_RULES };
   return { applinks: { details: APPLE_TEAM_ID ? [app] : [] } };
 }
 
