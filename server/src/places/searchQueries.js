@@ -2,7 +2,9 @@
 import { EARTH_RADIUS_KM } from '@pinfolk/common/geo';
 
 const MAX_RESULTS = 20;
-const MAX_VENUE_CANDIDATES = 2000;
+const NEAR_VENUE_COUNT = 1000;
+const MAX_FAR_MATCHES = 2000;
+const SUGGESTION_CANDIDATE_COUNT = 100;
 const MAX_SUGGESTED_TOWNS = 3;
 const MAX_SUGGESTED_VENUE_KM = 25;
 
@@ -17,8 +19,9 @@ const SAVED_COLUMNS = `'saved', id, name, null, lat, lng, null, ${SAVED_PLACE_PO
 const HAS_ORIGIN = '$lat::float8 is not null';
 const DISTANCE_KM = `case when ${HAS_ORIGIN} then (spot <-> unit_vector($lat, $lng)) * ${EARTH_RADIUS_KM} else 0 end`;
 
-const selectNearestVenues = (count) =>
-  `select * from venues where ${HAS_ORIGIN} order by point(lng, lat) <-> point($lng::float8, $lat) limit ${count}`;
+/** Selects candidates by distance in degrees, which is indexed but only approximates DISTANCE_KM. */
+const selectNearest = (table, count) =>
+  `select * from ${table} where ${HAS_ORIGIN} order by point(lng, lat) <-> point($lng::float8, $lat) limit ${count}`;
 
 // Logarithmic: one point is worth ten times the population, or a tenth of the distance.
 const SCORE = `
@@ -39,7 +42,7 @@ const SCORE = `
  */
 export const FIND_MATCHES = `
   with near_matches as (
-    select * from (${selectNearestVenues(MAX_VENUE_CANDIDATES)}) nearest where search_vector @@ $anyMatch::tsquery
+    select * from (${selectNearest('venues', NEAR_VENUE_COUNT)}) nearest where search_vector @@ $anyMatch::tsquery
   ),
   -- MATERIALIZED hides the limit below from the planner, which would otherwise prefer a sequential scan.
   all_matches as materialized (select * from venues where search_vector @@ $anyMatch::tsquery),
@@ -47,7 +50,7 @@ export const FIND_MATCHES = `
     select * from all_matches
     where (select count(*) from near_matches where search_vector @@ $nameWords::tsquery) < ${MAX_RESULTS}
       and id not in (select id from near_matches)
-    limit ${MAX_VENUE_CANDIDATES}
+    limit ${MAX_FAR_MATCHES}
   )
   select kind, id, name, address, lat, lng, tz from (
     select ${TOWN_COLUMNS} from towns where search_vector @@ $anyMatch::tsquery
@@ -63,12 +66,16 @@ export const FIND_MATCHES = `
 
 export const FIND_SUGGESTIONS = `
   select kind, id, name, address, lat, lng, tz from (
-    (select ${TOWN_COLUMNS} from towns where ${HAS_ORIGIN} order by ${DISTANCE_KM} limit ${MAX_SUGGESTED_TOWNS})
+    (
+      select ${TOWN_COLUMNS} from (${selectNearest('towns', SUGGESTION_CANDIDATE_COUNT)}) nearest
+      order by ${DISTANCE_KM}
+      limit ${MAX_SUGGESTED_TOWNS}
+    )
     union all
     select ${SAVED_COLUMNS} from saved_places where owner_id = $memberId
     union all
     (
-      select ${VENUE_COLUMNS} from (${selectNearestVenues(10 * MAX_RESULTS)}) nearest
+      select ${VENUE_COLUMNS} from (${selectNearest('venues', SUGGESTION_CANDIDATE_COUNT)}) nearest
       where ${DISTANCE_KM} < ${MAX_SUGGESTED_VENUE_KM}
       order by ${DISTANCE_KM}
       limit ${MAX_RESULTS}

@@ -3,7 +3,7 @@ import { deletePromotions, findActivePromotion } from './promotions.js';
 
 export async function exportPromotionData(ctx, memberId) {
   const promotion = await findActivePromotion(ctx, { ownerId: memberId });
-  const hiddenBusinesses = await ctx.models.HiddenBusiness.findAll({ where: { memberId }, order: ['hiddenAt'] });
+  const hiddenBusinesses = await ctx.models.HiddenBusiness.findAll({ where: { memberId }, order: ['createdAt'] });
   return {
     promotion: promotion && presentOwnPromotion(ctx, promotion),
     hiddenBusinesses: hiddenBusinesses.map(presentHiddenBusiness),

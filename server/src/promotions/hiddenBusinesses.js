@@ -1,16 +1,7 @@
-import { z } from 'zod';
-import { cutPage, PAGE_SIZE, readCursor } from '../db/paging.js';
+import { findNewestFirstPage } from '../db/newestFirst.js';
 import { conflict, notFound } from '../errors.js';
 import { presentHiddenBusiness } from './presenter.js';
 import { findActivePromotion } from './promotions.js';
-
-const cursorSchema = z.object({ hiddenAt: z.iso.datetime().pipe(z.coerce.date()), id: z.uuid() });
-
-const FIND_PAGE = `
-  select id, name, category, hidden_at as "hiddenAt" from hidden_businesses
-  where member_id = $memberId and ($id::uuid is null or (hidden_at, id) < ($hiddenAt, $id))
-  order by hidden_at desc, id desc
-  limit ${PAGE_SIZE + 1}`;
 
 /** Hides `promotionId` and its owner's later promotions from `memberId`. Hiding again returns the same entry. */
 export async function hideBusiness(ctx, memberId, promotionId) {
@@ -21,7 +12,7 @@ export async function hideBusiness(ctx, memberId, promotionId) {
 
   const [entry] = await ctx.models.HiddenBusiness.findCreateFind({
     where: { memberId, ownerId },
-    defaults: { name, category, hiddenAt: ctx.clock.now() },
+    defaults: { name, category, createdAt: ctx.clock.now() },
   });
   return presentHiddenBusiness(entry);
 }
@@ -33,9 +24,7 @@ export async function unhideBusiness({ models }, memberId, id) {
 }
 
 /** Returns one page of the businesses that `memberId` has hidden, newest first. */
-export async function listHiddenBusinesses({ db }, memberId, { cursor }) {
-  const pageStart = readCursor(cursor, cursorSchema) ?? { hiddenAt: null, id: null };
-  const fetchedRows = await db.rows(FIND_PAGE, { memberId, ...pageStart });
-  const { rows, next } = cutPage(fetchedRows, ({ hiddenAt, id }) => ({ hiddenAt, id }));
+export async function listHiddenBusinesses({ models }, memberId, { cursor }) {
+  const { rows, next } = await findNewestFirstPage(models.HiddenBusiness, { where: { memberId }, cursor });
   return { items: rows.map(presentHiddenBusiness), next };
 }

@@ -25,6 +25,6 @@ export function defineModels(sequelize) {
     ownerId: UUID,
     name: TEXT,
     category: TEXT,
-    hiddenAt: DATE,
+    createdAt: DATE,
   });
 }

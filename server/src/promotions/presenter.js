@@ -28,4 +28,4 @@ export const presentOwnPromotion = (ctx, promotion) => ({
   active: promotion.expiresAt > ctx.clock.now(),
 });
 
-export const presentHiddenBusiness = ({ id, name, category, hiddenAt }) => ({ id, name, category, hiddenAt });
+export const presentHiddenBusiness = ({ id, name, category, createdAt }) => ({ id, name, category, createdAt });

@@ -19,6 +19,7 @@ export async function up(db, transaction) {
   await updateVocabulary(db, transaction);
   await db.sequelize.query(
     `create index on towns using gin (search_vector);
+     create index on towns using gist (point(lng, lat));
      create index place_words_trigram_index on place_words using gin (word gin_trgm_ops);
      analyze towns, place_words`,
     { transaction },

@@ -26,7 +26,7 @@ create table hidden_businesses (
   owner_id uuid not null references members on delete cascade,
   name text not null,
   category text not null,
-  hidden_at timestamptz not null,
+  created_at timestamptz not null,
   unique (member_id, owner_id)
 );
 create index on hidden_businesses (owner_id);
