@@ -7,11 +7,11 @@ export const PROMOTION_LIMITS = { name: 60, text: 500, days: 30 };
 
 export const CATEGORY_LABELS = {
   food: 'Food',
-  drinks: 'Cafés and bars',
+  drinks: 'Drinks',
   shopping: 'Shopping',
   fitness: 'Fitness',
-  beauty: 'Health and beauty',
-  arts: 'Arts and fun',
+  beauty: 'Beauty',
+  arts: 'Arts',
   learning: 'Learning',
   services: 'Services',
   other: 'Other',

@@ -65,7 +65,7 @@ export function DropPinScreen({ navigation, route }) {
           control={form.control}
           name="name"
           label="Name of this place"
-          hint="Move the map under the pin. It shows only in your own searches."
+          hint="Move the map under the pin. It stays out of other people’s place searches."
           autoCapitalize="words"
           enterKeyHint="done"
         />

@@ -8,17 +8,15 @@ import { useDebounced } from '../../hooks/useDebounced';
 import { usePlaceSearch } from '../../hooks/usePlaces';
 import { PlaceRow } from './PlaceRow';
 
-const SUGGESTION_SECTIONS = [
-  { kind: 'saved', title: 'Your pins' },
-  { kind: 'town', title: 'Towns nearby' },
-  { kind: 'venue', title: 'Venues nearby' },
-];
+const SUGGESTION_TITLES = { saved: 'Your pins', town: 'Towns nearby', venue: 'Venues nearby' };
 
 /** Returns the non-empty sections to render: one for search results, or one for each kind of suggestion. */
-function groupPlaces(places, query) {
+function groupPlaces(places, query, canDropPin) {
+  // A caller that accepts a dropped pin needs an exact position, so venues come before towns.
+  const kinds = canDropPin ? ['saved', 'venue', 'town'] : ['saved', 'town', 'venue'];
   const sections = query
     ? [{ title: 'Best matches', places }]
-    : SUGGESTION_SECTIONS.map(({ kind, title }) => ({ title, places: places.filter((place) => place.kind === kind) }));
+    : kinds.map((kind) => ({ title: SUGGESTION_TITLES[kind], places: places.filter((place) => place.kind === kind) }));
   return sections.filter((section) => section.places.length > 0);
 }
 
@@ -40,7 +38,7 @@ export function PlaceResults({ searchText, canDropPin, onSelect }) {
 
   function renderPlaces({ query, places }) {
     if (places.length === 0) return <NoPlaces query={query} canDropPin={canDropPin} />;
-    return groupPlaces(places, query).map((section) => (
+    return groupPlaces(places, query, canDropPin).map((section) => (
       <Section key={section.title} title={section.title}>
         <RowsCard role="group" aria-label={query ? `Matches for ${query}` : section.title}>
           {section.places.map((place) => (

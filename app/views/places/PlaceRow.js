@@ -8,12 +8,12 @@ import { useSavedPlaces } from '../../hooks/usePlaces';
 const ICONS = { town: 'business', venue: 'location', saved: 'pin' };
 const MAX_BAND_KM = Math.max(...RADII_KM);
 
-/** Returns a subtitle such as "under 1 km · 175 North State Street". A distant place has no band. */
+/** Returns a subtitle such as "40 Alder Street · under 1 km". A distant place has no band. */
 function describePlace(place, origin) {
   const km = origin ? distanceKm(origin, place) : Infinity;
   const band = km < MAX_BAND_KM && distanceBand(km);
-  const detail = place.kind === 'saved' ? 'Only you can find this' : place.address;
-  return [band, detail].filter(Boolean).join(' · ');
+  const detail = place.kind === 'saved' ? 'Private' : place.address;
+  return [detail, band].filter(Boolean).join(' · ');
 }
 
 function DeleteButton({ place }) {
