@@ -8,8 +8,8 @@ export const createChatNotFoundError = () => notFound('This chat is no longer av
 export const IS_OPEN_SQL = `(
   conversations.ended_at is null
   and ${notBlockedSql('conversations.low_id', 'conversations.high_id')}
-  and (select suspended_at from members where members.id = conversations.low_id) is null
-  and (select suspended_at from members where members.id = conversations.high_id) is null)`;
+  and not exists (select from members where members.id = conversations.low_id and suspended_at is not null)
+  and not exists (select from members where members.id = conversations.high_id and suspended_at is not null))`;
 
 const FIND_OPEN = `
   select id, source, peer_id as "peerId"

@@ -12,6 +12,8 @@ create table conversations (
   check (low_id < high_id)
 ) with (fillfactor = 70);
 create index on conversations (high_id);
+-- Lets a list of conversations exclude suspended members without reading each member's row.
+create index suspended_members on members (id) where suspended_at is not null;
 
 -- One member's side of a conversation.
 create table participants (
