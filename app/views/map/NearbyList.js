@@ -23,6 +23,8 @@ export function NearbyList({ results, emptyNotice, paddingBottom, onOpenItem }) 
     <QueryList
       query={{ data: hasResult ? items : undefined, isPaused: !isOnline, isError, refetch }}
       empty={<EmptyState icon={emptyNotice.icon} title={emptyNotice.text} action={emptyNotice.action} />}
+      role="group"
+      aria-label="Nearest first"
       getItemType={getItemType}
       renderItem={({ item }) => <MapItemRow item={item} onPress={() => onOpenItem(item)} />}
       contentContainerStyle={[styles.content, { paddingBottom: paddingBottom + space.lg }]}

@@ -8,6 +8,9 @@ import '../map/map.css';
 
 const Streets = lazy(() => import('../map/Streets'));
 
+// MapLibre throws without WebGL 2, which some headless and remote browsers lack.
+const canRenderStreets = showsStreets && document.createElement('canvas').getContext('webgl2') !== null;
+
 const NO_PADDING = { top: 0, bottom: 0 };
 
 function RadiusCircle({ camera, circle, theme }) {
@@ -47,7 +50,7 @@ export function MapView({ camera, onMove, theme, markers = [], circle, padding =
   return (
     <View style={style}>
       <div role="group" aria-label="Street map" className="map" style={colours} {...handlers}>
-        {showsStreets && (
+        {canRenderStreets && (
           <Suspense>
             <Streets camera={visibleCamera} padding={padding} colours={theme.map} />
           </Suspense>
