@@ -16,13 +16,13 @@ export const REPORT_KIND_LABELS = {
     icon: 'chatbubbles',
     name: 'Chat',
     evidence: 'the latest messages in this chat, yours included',
-    removalEffect: 'The chat ends for both people.',
+    removalEffect: 'The chat is erased for both people.',
   },
   dating: {
     icon: 'heart',
     name: 'Dating card',
     evidence: 'this card and its photos',
-    removalEffect: 'The card is taken out of dating.',
+    removalEffect: 'The dating profile is erased, with its photos and chats.',
   },
   promotion: {
     icon: 'storefront',

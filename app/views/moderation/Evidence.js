@@ -3,7 +3,10 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { themedStyles } from '../../components/contexts/ThemeContext';
 import { Text } from '../../components/Text';
-import { corner } from '../../constants/theme';
+import { corner, space } from '../../constants/theme';
+
+// The label of the reporter's own messages in a chat, which are set apart so that they are not judged by mistake.
+const REPORTER_LABEL = 'Reporter';
 
 /** The copy of the reported content that was taken when the report was sent. */
 export function Evidence({ report }) {
@@ -14,7 +17,7 @@ export function Evidence({ report }) {
     <Card>
       <Text variant="heading">{title}</Text>
       {lines.map(({ label, text }, index) => (
-        <View key={index}>
+        <View key={index} style={label === REPORTER_LABEL && styles.reporterLine}>
           <Text variant="control" tone="faint">
             {label}
           </Text>
@@ -37,5 +40,13 @@ export function Evidence({ report }) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  reporterLine: {
+    alignSelf: 'flex-end',
+    maxWidth: '85%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: corner.md,
+    backgroundColor: colors.well,
+  },
   image: { width: '100%', aspectRatio: 4 / 3, borderRadius: corner.md, backgroundColor: colors.well },
 }));

@@ -54,7 +54,7 @@ export function SuspendedScreen({ navigation }) {
             onPress={() => navigation.navigate('SuspendedTickets')}
           />
         </RowsCard>
-        <AccountSection />
+        <AccountSection isSuspended />
       </Body>
     </Screen>
   );
