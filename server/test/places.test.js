@@ -36,6 +36,7 @@ describe('matching', () => {
     ['a prefix', 'milwau', 'Milwaukee'],
     ['a missing letter', 'berln', 'Berlin'],
     ['a wrong letter', 'san fransisco', 'San Francisco'],
+    ['a wrong letter in a four-letter word', 'ozlo', 'Oslo'],
     ['transposed letters', 'lodnon', 'London'],
     ['two typos in a long word', 'Albequerqe', 'Albuquerque'],
     ['a local name', 'München', 'Munich'],
@@ -92,6 +93,12 @@ describe('ranking', () => {
 
     const [first] = await searchPlaces(member, 'quickbrew', BOSTON);
     assert.equal(first.address, 'Boston branch');
+  });
+
+  test('a word that thousands of places share still matches as a prefix', async () => {
+    await importVenues(server.ctx, [{ name: 'Old Statesman Inn', ...BERLIN }]);
+    const [first] = await searchPlaces(member, 'inn states', BERLIN);
+    assert.equal(first.name, 'Old Statesman Inn');
   });
 
   test('an empty query suggests the venues within 25 km, nearest first', async () => {

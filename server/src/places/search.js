@@ -14,7 +14,7 @@ function buildTextQueries(terms) {
   const [{ wholeName }] = terms;
 
   function matchAsTyped(term, weights) {
-    const isPrefix = term === terms.at(-1) || term.word.length >= MIN_PREFIX_LENGTH;
+    const isPrefix = !term.isCommon && (term === terms.at(-1) || term.word.length >= MIN_PREFIX_LENGTH);
     return `'${term.word}':${isPrefix ? '*' : ''}${weights}`;
   }
 

@@ -3,7 +3,7 @@ import { EARTH_RADIUS_KM } from '@pinfolk/common/geo';
 
 const MAX_RESULTS = 20;
 const NEAR_VENUE_COUNT = 1000;
-const MAX_FAR_MATCHES = 2000;
+const MAX_FAR_MATCHES = 1000;
 const SUGGESTION_CANDIDATE_COUNT = 100;
 const MAX_SUGGESTED_TOWNS = 3;
 const MAX_SUGGESTED_VENUE_KM = 25;

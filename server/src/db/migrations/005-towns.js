@@ -21,6 +21,8 @@ export async function up(db, transaction) {
     `create index on towns using gin (search_vector);
      create index on towns using gist (point(lng, lat));
      create index place_words_trigram_index on place_words using gin (word gin_trgm_ops);
+     create index on place_words (left(word, 2), length(word));
+     create index on place_words (right(word, 2), length(word));
      analyze towns, place_words`,
     { transaction },
   );
