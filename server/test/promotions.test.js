@@ -7,6 +7,10 @@ import { createIsolatedPosition } from '../../test/support/presence.js';
 import { BAKERY, listPromotions, savePromotion, seedPromotions } from '../../test/support/promotions.js';
 import { assertInvalid } from '../../test/support/refusals.js';
 import { serverForFile } from '../../test/support/serverForFile.js';
+import { waitUntil } from '../../test/support/waitUntil.js';
+
+const FIND_BLOCKED_QUERIES = `
+  select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
 
 const server = await serverForFile();
 const viewer = await server.signUp();
@@ -35,7 +39,16 @@ describe('saving', () => {
   test('concurrent saves leave one promotion', async () => {
     const owner = await server.signUp();
     const position = createIsolatedPosition();
-    await Promise.all(['A', 'B', 'C', 'D', 'E', 'F'].map((name) => savePromotion(owner, { ...position, name })));
+    const { db } = server.ctx;
+
+    // The table lock blocks writes until both saves are in progress.
+    const saves = await db.transaction(async (transaction) => {
+      await db.rows('lock table promotions in share mode', undefined, transaction);
+      const pendingSaves = ['First', 'Second'].map((name) => savePromotion(owner, { ...position, name }));
+      await waitUntil(async () => (await db.rows(FIND_BLOCKED_QUERIES)).length >= pendingSaves.length);
+      return pendingSaves;
+    });
+    await Promise.all(saves);
     assert.equal((await listNames(position)).length, 1);
   });
 

@@ -30,6 +30,8 @@ test("a promotion goes from the editor to another member's map", async ({ server
   ).toBeVisible();
   await ownerPhone.button('Choose a place').click();
   await pickPlace(ownerPhone, 'foundry markt', MARKET.name);
+  await ownerPhone.getByRole('radio', { name: '30 days' }).click();
+  await ownerPhone.inspect('promotion-editor-placement');
   await ownerPhone.button('Publish').click();
   await expect(ownerPhone.text('Your promotion is on the map')).toBeVisible();
 
@@ -103,6 +105,8 @@ test('a hidden business leaves the map until it is unhidden in Settings', async 
   await phone.button('Hide this business').click();
   await expect(getPin(phone, BAKERY.name)).toBeHidden();
 
+  // Reloading clears the undo toast, which would cover the first row of the list.
+  await phone.reload();
   await phone.openTab('Me');
   await phone.button(/^Settings/).click();
   await phone.button(/^Hidden businesses/).click();
@@ -112,6 +116,8 @@ test('a hidden business leaves the map until it is unhidden in Settings', async 
   await expect(phone.heading('No hidden businesses')).toBeVisible();
   await phone.inspect('hidden-businesses-empty');
 
-  await phone.reload();
+  await phone.button('Back').click();
+  await phone.button('Back').click();
+  await phone.openTab('Map');
   await expect(getPin(phone, BAKERY.name)).toBeVisible();
 });

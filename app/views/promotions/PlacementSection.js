@@ -8,7 +8,7 @@ import { Section } from '../../components/Section';
 import { usePickPlace } from '../../hooks/usePickPlace';
 import { formatCount } from '../../utils/format';
 
-const DURATION_OPTIONS = [1, 3, 7, 14, PROMOTION_LIMITS.days].map((days) => ({
+const DURATION_OPTIONS = [1, 7, 14, PROMOTION_LIMITS.days].map((days) => ({
   value: days,
   label: formatCount(days, 'day'),
 }));
