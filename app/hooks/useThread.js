@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../components/contexts/SessionContext';
+import { patchQuery } from '../services/queryUpdates';
 import { addMessages, getCatchUpSeq } from '../utils/thread';
 
 export const getThreadKey = (conversationId) => ['threads', conversationId];
@@ -46,7 +47,7 @@ export function useLoadOlderMessages(conversationId) {
     mutationFn: (cursor) => fetchPage(api, conversationId, { cursor }),
     onSuccess({ items, next }) {
       const prependPage = (thread) => ({ ...addMessages(thread, items), olderCursor: next });
-      queryClient.setQueryData(getThreadKey(conversationId), prependPage);
+      patchQuery(queryClient, getThreadKey(conversationId), prependPage);
     },
   });
 }

@@ -13,9 +13,12 @@ import { ThreadIntro } from './ThreadIntro';
 // An item and not the list header, because FlashList aligns only items to the bottom of a short thread.
 const INTRO_ITEM = { id: 'intro' };
 
+/** The list follows new messages while it is within this many viewport heights of its end. */
+export const AUTOSCROLL_THRESHOLD = 0.5;
+
 const ANCHOR_TO_BOTTOM = {
   startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.3,
+  autoscrollToBottomThreshold: AUTOSCROLL_THRESHOLD,
   animateAutoScrollToBottom: false,
 };
 
@@ -33,8 +36,11 @@ function OlderMessagesStatus({ mutation, onRetry }) {
   );
 }
 
-/** @param {{ ref: React.Ref, conversation: object, thread: import('../../utils/thread').Thread }} props */
-export function MessageList({ ref, conversation, thread }) {
+/**
+ * Takes FlashList's props too.
+ * @param {{ conversation: object, thread: import('../../utils/thread').Thread }} props
+ */
+export function MessageList({ conversation, thread, ...listProps }) {
   const unsentMessages = useUnsentMessages(conversation.id, thread.messages);
   const olderMessages = useLoadOlderMessages(conversation.id);
   const items = [...(thread.olderCursor ? [] : [INTRO_ITEM]), ...thread.messages, ...unsentMessages];
@@ -58,7 +64,6 @@ export function MessageList({ ref, conversation, thread }) {
 
   return (
     <FlashList
-      ref={ref}
       role="log"
       aria-label="Messages"
       tabIndex={0}
@@ -71,6 +76,7 @@ export function MessageList({ ref, conversation, thread }) {
       onStartReached={loadOlderMessages}
       onStartReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
+      {...listProps}
     />
   );
 }

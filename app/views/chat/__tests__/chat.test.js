@@ -94,6 +94,24 @@ describe('receiving', () => {
     expect(realtime.sent).toEqual([{ event: 'message:delivered', payload: { conversationId: 'Ada', seq: 1 } }]);
   });
 
+  test('a message received while scrolled back is not read', async () => {
+    const { realtime } = await renderThread();
+    const nativeEvent = {
+      contentOffset: { x: 0, y: 0 },
+      contentSize: { height: 5000 },
+      layoutMeasurement: { height: 800 },
+    };
+    fireEvent.scroll(screen.getByLabelText('Messages'), { nativeEvent });
+    await emitEvent(realtime, 'message:new', createMessage(1));
+    expect(getSentPayloads(realtime, 'message:read')).toEqual([]);
+  });
+
+  test('a message received in view is read', async () => {
+    const { realtime } = await renderThread();
+    await emitEvent(realtime, 'message:new', createMessage(1));
+    expect(getSentPayloads(realtime, 'message:read')).toEqual([{ conversationId: 'Ada', seq: 1 }]);
+  });
+
   test('a new message raises the tab badge with no request', async () => {
     const { realtime, requests } = await renderChatList();
     const requestCount = requests.length;
