@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
-import { createChatFixture, getMessages, sendMessage, startChat } from '../../test/support/chat.js';
+import { openConversation } from '@pinfolk/server/chat/conversations';
+import {
+  createChatFixture,
+  getMessages,
+  getPagedIds,
+  insertMembers,
+  sendMessage,
+  startChat,
+} from '../../test/support/chat.js';
 import { assertInvalid } from '../../test/support/refusals.js';
 import { serverForFile } from '../../test/support/serverForFile.js';
 
@@ -167,4 +175,17 @@ test('GET /conversations sorts by latest activity', async () => {
     [conversationId, 1, 'hello'],
     [emptyConversationId, 0, undefined],
   ]);
+});
+
+test('GET /conversations pages through every conversation once', async () => {
+  const { ctx } = server;
+  const member = await server.signUp();
+  const expectedIds = [];
+  for (const peerId of await insertMembers(server, 55)) {
+    const pair = { memberIds: [member.id, peerId], source: 'map' };
+    expectedIds.push(await ctx.db.transaction((transaction) => openConversation(ctx, pair, transaction)));
+  }
+  const pages = await getPagedIds(member, '/conversations');
+  assert.equal(pages.length, 2);
+  assert.deepEqual(pages.flat().sort(), expectedIds.sort());
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { DAY, HOUR, SECOND } from '@pinfolk/common/time';
-import { sendRequest, signUpGroup, startChat } from '../../test/support/chat.js';
+import { after, DAY, HOUR, SECOND } from '@pinfolk/common/time';
+import { getPagedIds, insertMembers, sendRequest, signUpGroup, startChat } from '../../test/support/chat.js';
 import { startDating } from '../../test/support/dating.js';
 import { sendReport, signUpModerator } from '../../test/support/moderation.js';
 import { DOWNTOWN } from '../../test/support/presence.js';
@@ -46,6 +46,17 @@ describe('sending', () => {
     assert.deepEqual(await getRequestIds(alice), [incoming.id, outgoing.id]);
     assert.deepEqual(await getRequestIds(alice, { direction: 'incoming' }), [incoming.id]);
     assert.deepEqual(await getRequestIds(alice, { direction: 'outgoing' }), [outgoing.id]);
+  });
+
+  test('GET /requests pages through requests that share a timestamp', async () => {
+    const [alice] = await signUpMembers(1);
+    const createdAt = server.ctx.clock.now();
+    const fields = { toId: alice.id, source: 'map', status: 'pending', createdAt, expiresAt: after(createdAt, DAY) };
+    const senderIds = await insertMembers(server, 55);
+    const requests = await server.ctx.models.ChatRequest.bulkCreate(senderIds.map((fromId) => ({ ...fields, fromId })));
+    const pages = await getPagedIds(alice, '/requests');
+    assert.equal(pages.length, 2);
+    assert.deepEqual(pages.flat().sort(), requests.map(({ id }) => id).sort());
   });
 
   test('a note holds 200 emoji and not 201', async () => {

@@ -31,3 +31,23 @@ export async function createChatFixture(server, aliceProfile = {}) {
   const [aliceSocket, bobSocket] = await Promise.all([alice.connect(), bob.connect()]);
   return { alice, bob, carol, aliceSocket, bobSocket, conversationId };
 }
+
+/** Inserts `count` members without signing them in, and returns their ids. */
+export async function insertMembers({ ctx }, count) {
+  const ids = Array.from({ length: count }, () => randomUUID());
+  const createdAt = ctx.clock.now();
+  await ctx.models.Member.bulkCreate(ids.map((id) => ({ id, email: `${id}@example.com`, handle: id, createdAt })));
+  return ids;
+}
+
+/** Follows `next` to the end of the list at `path`, and returns one array of item ids per page. */
+export async function getPagedIds(member, path) {
+  const pages = [];
+  let cursor = '';
+  do {
+    const { items, next } = await member.get(`${path}?cursor=${cursor}`);
+    pages.push(items.map(({ id }) => id));
+    cursor = next;
+  } while (cursor);
+  return pages;
+}
