@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from '@pinfolk/common/time';
+import { sendHttpRequest } from './httpRequest.js';
 
 /** @typedef {{ clientId: string, clientSecret: string }} Credentials */
 
@@ -14,17 +15,19 @@ export class PayPalError extends Error {
   }
 }
 
-async function fetchJson(url, options) {
-  let response;
-  let body;
+async function requestJson(url, options) {
   try {
-    response = await fetch(url, { ...options, redirect: 'error' });
-    body = await response.json();
+    const { status, text } = await sendHttpRequest(url, options);
+    return { status, body: JSON.parse(text) };
   } catch (error) {
-    throw new PayPalError(0, error.cause?.code ?? error.name);
+    throw new PayPalError(0, error.code ?? error.name);
   }
-  if (response.ok) return body;
-  throw new PayPalError(response.status, body.details?.[0]?.issue ?? body.name ?? body.error, body.debug_id);
+}
+
+async function callApi(url, options) {
+  const { status, body } = await requestJson(url, options);
+  if (status < 300) return body;
+  throw new PayPalError(status, body.details?.[0]?.issue ?? body.name ?? body.error, body.debug_id);
 }
 
 /**
@@ -39,14 +42,14 @@ export function createPayPalTransport(apiUrl, timeoutMs) {
     Buffer.from(`${clientId}:${clientSecret}`).toString('base64');
 
   const requestToken = (credentials) =>
-    fetchJson(`${apiUrl}/v1/oauth2/token`, {
+    callApi(`${apiUrl}/v1/oauth2/token`, {
       method: 'POST',
       headers: {
         authorization: `Basic ${encodeCredentials(credentials)}`,
         'content-type': 'application/x-www-form-urlencoded',
       },
       body: 'grant_type=client_credentials',
-      signal: AbortSignal.timeout(timeoutMs),
+      timeoutMs,
     });
 
   /** Returns a cached token unless it has expired or equals `rejectedToken`. Concurrent callers share one request. */
@@ -69,7 +72,7 @@ export function createPayPalTransport(apiUrl, timeoutMs) {
   }
 
   const sendWithToken = (token, { path, body, requestId }) =>
-    fetchJson(apiUrl + path, {
+    callApi(apiUrl + path, {
       method: body ? 'POST' : 'GET',
       headers: {
         authorization: `Bearer ${token}`,
@@ -78,7 +81,7 @@ export function createPayPalTransport(apiUrl, timeoutMs) {
         ...(requestId && { 'paypal-request-id': requestId }),
       },
       body: JSON.stringify(body),
-      signal: AbortSignal.timeout(timeoutMs),
+      timeoutMs,
     });
 
   return {

@@ -2,16 +2,10 @@ import { addJobs } from '../jobs/addJobs.js';
 import { createGroupCommit, mapRequests } from '../seats/groupCommit.js';
 import { signalEventChanged } from '../seats/seats.js';
 import { issueTickets, voidTickets } from '../tickets/issuing.js';
-import { loadOrders } from './orders.js';
 import { getSchedule } from './schedule.js';
+import { lockOrders, saveOrders } from './storage.js';
 
 /** @typedef {{ previous: object, current: object }} OrderChange */
-
-const MUTABLE_FIELDS = [
-  ...['status', 'paidAt', 'checkAt', 'checkCount'],
-  ...['paymentState', 'captureRequestId', 'captureAttemptCount', 'captureAttemptedAt', 'captureId'],
-  ...['refundState', 'refundReason', 'refundRequestId', 'refundId', 'refundedMinor'],
-];
 
 /** Returns the current value of each order in `changes` in which any of `fields` changed. */
 const selectChanged = (changes, ...fields) =>
@@ -58,7 +52,7 @@ async function publishChanges(ctx, eventId, changes, transaction) {
 
 const commitTransition = createGroupCommit(async (ctx, inventory, requests, transaction) => {
   const orderIds = requests.map((request) => request.orderId);
-  const storedOrders = await loadOrders(ctx, orderIds, transaction);
+  const storedOrders = await lockOrders(ctx, orderIds, transaction);
   const changedOrders = new Map();
 
   const results = mapRequests(requests, ({ orderId, transition }) => {
@@ -71,7 +65,7 @@ const commitTransition = createGroupCommit(async (ctx, inventory, requests, tran
   });
 
   const orders = [...changedOrders.values()];
-  await ctx.models.Order.bulkCreate(orders, { updateOnDuplicate: MUTABLE_FIELDS, returning: false, transaction });
+  await saveOrders(ctx, orders, transaction);
   const changes = orders.map((current) => ({ previous: storedOrders.get(current.id), current }));
   await updateSeatsAndTickets(ctx, inventory, changes, transaction);
   await publishChanges(ctx, inventory.event.id, changes, transaction);

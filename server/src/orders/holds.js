@@ -10,11 +10,12 @@ import { isPaymentUnsettled } from './states.js';
 // Per buyer and event. It is counted in the group commit, because the shared limiter costs one query per request.
 const MAX_ORDERS_PER_HOUR = 120;
 
+// The event is not in the WHERE clause, because stale statistics then make the planner scan all of its orders.
 const READ_BUYERS = `
-  select buyer_id as id, count(*)::int as "orderCount",
+  select buyer_id as id, count(*) filter (where event_id = $eventId)::int as "orderCount",
     json_agg(json_build_object('id', id, 'lines', lines, 'paymentState', payment_state))
-      filter (where status = 'held') -> 0 as hold
-  from orders where buyer_id = any($buyerIds) and event_id = $eventId and created_at > $since
+      filter (where event_id = $eventId and status = 'held') -> 0 as hold
+  from orders where buyer_id = any($buyerIds) and created_at > $since
   group by buyer_id`;
 
 const INSERT_ORDERS = `

@@ -1,30 +1,8 @@
 import { Op } from 'sequelize';
-import { batched } from '../db/batched.js';
 import { PAGE_SIZE } from '../db/paging.js';
 import { notFound } from '../errors.js';
 import { presentOrder } from './presenter.js';
-
-/** Returns a Map from id to plain order, with its `account`. Locks the rows when `transaction` is given. */
-export async function loadOrders({ models: { Order } }, orderIds, transaction) {
-  const orders = await Order.findAll({
-    where: { id: orderIds },
-    include: { association: 'account', attributes: ['clientId', 'secret'] },
-    raw: true,
-    nest: true,
-    lock: transaction && { level: transaction.LOCK.NO_KEY_UPDATE, of: Order },
-    transaction,
-  });
-  return new Map(orders.map((order) => [order.id, order]));
-}
-
-/**
- * Concurrent calls share one query.
- * @type {(ctx: object, orderId: string) => Promise<object | undefined>}
- */
-export const loadOrder = batched(async (ctx, orderIds) => {
-  const orders = await loadOrders(ctx, orderIds);
-  return orderIds.map((orderId) => orders.get(orderId));
-});
+import { loadOrder } from './storage.js';
 
 /** Throws 404 unless the order exists and belongs to `buyerId`. */
 export async function findOwnOrder(ctx, buyerId, orderId) {

@@ -2,8 +2,8 @@ import { after, MINUTE } from '@pinfolk/common/time';
 import { getCredentials } from '../payments/accounts.js';
 import { logPayPalError } from '../payments/failures.js';
 import { changeOrder } from './changeOrder.js';
-import { loadOrder } from './orders.js';
 import { isHoldActive, isRefundDue } from './states.js';
+import { loadOrder } from './storage.js';
 import { applyCapture, applyRefund, beginCapture, canFulfilOrder, failCapture } from './transitions.js';
 
 // A capture request younger than this may still be in flight, so a read that shows no capture is not conclusive.

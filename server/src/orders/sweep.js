@@ -1,7 +1,7 @@
 import { changeOrder } from './changeOrder.js';
-import { loadOrder } from './orders.js';
 import { reconcileOrder } from './reconcile.js';
 import { claimDueOrders, needsCheck } from './schedule.js';
+import { loadOrder } from './storage.js';
 
 // This is also the number of concurrent PayPal calls.
 const BATCH_SIZE = 20;

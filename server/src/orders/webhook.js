@@ -2,8 +2,8 @@ import { MINUTE } from '@pinfolk/common/time';
 import { Op } from 'sequelize';
 import { z } from 'zod';
 import { upstreamDown } from '../errors.js';
-import { loadOrder } from './orders.js';
 import { reconcileOrder } from './reconcile.js';
+import { loadOrder } from './storage.js';
 
 const ORDER_NOTIFICATION_LIMIT = { name: 'paypal-webhook-order', count: 10, per: MINUTE };
 

@@ -2,14 +2,17 @@
 
 const KEY_PURPOSE = 'paypal-secret';
 
+const FIND_ACCOUNT =
+  'select id, client_id as "clientId", secret from paypal_accounts where organiser_id = $organiserId';
+
 export const sealSecret = ({ keys }, clientSecret) => keys.seal(KEY_PURPOSE, clientSecret);
 
 /**
  * Returns who is paid for the organiser's next sale. `payee` is null when neither they nor the operator have keys.
  * @returns {Promise<{ payee: Payee | null, account: object | null }>}
  */
-export async function findPayeeAccount({ models, settings }, organiserId, transaction) {
-  const account = await models.PayPalAccount.findOne({ where: { organiserId }, raw: true, transaction });
+export async function findPayeeAccount({ db, settings }, organiserId, transaction) {
+  const [account] = await db.rows(FIND_ACCOUNT, { organiserId }, transaction);
   if (account) return { payee: 'organiser', account };
   return { payee: settings.PAYPAL_CLIENT_ID ? 'operator' : null, account: null };
 }

@@ -47,7 +47,7 @@ create table orders (
   constraint paid_means_captured check (status not in ('paid', 'refunded') or payment_state = 'captured')
 );
 create index on orders (event_id);
-create index on orders (buyer_id, event_id);
+create index on orders (buyer_id, created_at);
 create index on orders (account_id) where account_id is not null;
 create index on orders (event_id, held_until) where status = 'held';
 create index on orders (check_at) where check_at is not null;
