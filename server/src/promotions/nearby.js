@@ -2,15 +2,15 @@ import { chordLength, snapToCell } from '@pinfolk/common/geo';
 import { LIMITS } from '@pinfolk/common/limits';
 import { presentNearbyPromotion } from './presenter.js';
 
-// The bounding cube ends the index scan at the radius. One row past the limit shows whether there are more.
+// The radius applies after the limit, so that the planner keeps the nearest-neighbour index scan. One row past the
+// limit shows whether there are more.
 const FIND_NEAREST = `
   select nearest.*, (select address from images where id = nearest.image_id) as "imageAddress"
   from (
     select id, name, category, text, image_id, link, lat, lng, owner_id = $viewerId as mine,
       spot <-> unit_vector($lat, $lng) as chord
     from promotions
-    where spot <@ cube_enlarge(unit_vector($lat, $lng), $maxChord, 3)
-      and expires_at > $now
+    where expires_at > $now
       and owner_id not in (select owner_id from hidden_businesses where member_id = $viewerId)
     order by chord
     limit ${LIMITS.pinsPerLayer + 1}
