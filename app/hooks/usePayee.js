@@ -7,7 +7,7 @@ const PAYEE_KEY = ['payee'];
 // Connecting keys makes up to three PayPal calls.
 const CONNECT_TIMEOUT_MS = 30 * SECOND;
 
-/** Returns the query for who receives the member's ticket sales: `{ payee, connectedAt? }`. */
+/** Returns the query for who receives the member's ticket sales: `{ payee }`. */
 export function usePayee() {
   const api = useApi();
   return useQuery({ queryKey: PAYEE_KEY, queryFn: () => api.get('/me/paypal') });

@@ -2,8 +2,8 @@ import http from 'node:http';
 import https from 'node:https';
 
 /**
- * Sends an HTTP request and reads the whole response. It uses node:http, because the CPU cost of `fetch` lowered the
- * rate of seat holds in the benchmark.
+ * Sends an HTTP request and reads the whole response. It uses node:http, because every seat hold makes a call and
+ * `fetch` takes three times the CPU per call.
  * @param {string} url
  * @param {{ method: string, headers: object, body?: string, timeoutMs: number }} options
  * @returns {Promise<{ status: number, text: string }>}

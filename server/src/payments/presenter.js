@@ -1,2 +1,2 @@
 /** Returns the organiser's view of who is paid. Neither key is ever included. */
-export const presentPayee = ({ payee, account }) => ({ payee, connectedAt: account?.connectedAt });
+export const presentPayee = ({ payee }) => ({ payee });
