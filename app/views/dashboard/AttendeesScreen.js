@@ -64,6 +64,8 @@ export function AttendeesScreen({ navigation, route }) {
     >
       <QueryList
         query={query}
+        role="group"
+        aria-label="Attendee list"
         renderItem={({ item }) => <GuestCard guest={item} onPress={() => selectAttendee(item)} />}
         empty={<EmptyState {...emptyState} />}
       />

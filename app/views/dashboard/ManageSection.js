@@ -7,7 +7,8 @@ import { formatCount } from '../../utils/format';
 /** Links to the screens that manage an event. `canEdit` is false once the event has ended or been cancelled. */
 export function ManageSection({ eventId, staffCount, canEdit }) {
   const navigation = useNavigation();
-  const openScreen = (name) => navigation.navigate(name, { eventId });
+  // The event page links back here, so `pop` keeps the two from stacking up.
+  const openScreen = (name) => navigation.navigate(name, { eventId }, { pop: true });
 
   return (
     <Section title="Manage">

@@ -61,13 +61,15 @@ function Scanner({ navigation, eventId, scanner }) {
             purpose="The camera reads tickets, and records nothing. You can also enter a code or find a guest."
             onCode={(text) => !isTyping && flow.handleCameraCode(text)}
           />
-          <ScannerStatus
-            eventId={eventId}
-            list={list}
-            listError={listError}
-            conflictCount={counts?.conflictCount}
-            onRetry={retryList}
-          />
+          {!isTyping && (
+            <ScannerStatus
+              eventId={eventId}
+              list={list}
+              listError={listError}
+              conflictCount={counts?.conflictCount}
+              onRetry={retryList}
+            />
+          )}
         </View>
         {isTyping ? (
           <ManualEntryFooter onSubmit={flow.submitCode} onClose={() => setIsTyping(false)} />
