@@ -3,9 +3,10 @@ import { publishEvent } from '../support/events.js';
 import { uploadImage } from '../support/images.js';
 import { sendReport, signUpModerator, suspendMember } from '../support/moderation.js';
 import { signUpNearby } from '../support/presence.js';
+import { confirmDialog } from './support/chat.js';
 import { expect, test } from './support/fixtures.js';
 import { getPin } from './support/map.js';
-import { tapDialogButton, tapRow } from './support/settings.js';
+import { tapRow } from './support/settings.js';
 
 async function openModeration(phone) {
   await phone.openTab('Me');
@@ -42,7 +43,7 @@ test("a reported member is suspended by a moderator, and leaves the reporter's m
   await expect(moderatorPhone.text('Send us your sign-in code')).toBeVisible();
   await moderatorPhone.inspect('report-review');
   await moderatorPhone.button('Suspend').click();
-  await tapDialogButton(moderatorPhone, 'Suspend only');
+  await confirmDialog(moderatorPhone, 'Suspend only');
 
   await expect(moderatorPhone.heading('All clear')).toBeVisible();
   await expect(getPin(reporterPhone, 'Pinfolk Support')).toBeHidden();
@@ -52,6 +53,7 @@ test('a dismissal and a restoration appear in the history', async ({ server, ope
   const [sender, reporter] = await Promise.all([signUpNearby(server), signUpNearby(server)]);
   const conversationId = await startChat(sender, reporter);
   await sendMessage(await sender.connect(), conversationId, 'Deep dish is a casserole. 深盘披萨是砂锅菜。');
+  await sendMessage(await reporter.connect(), conversationId, 'Take that back.');
   await sendReport(server, reporter, { kind: 'chat', targetId: conversationId, reason: 'harassment' });
   await suspendMember(server, await server.signUp());
   const phone = await openPhone(await signUpModerator(server));
@@ -60,14 +62,16 @@ test('a dismissal and a restoration appear in the history', async ({ server, ope
   await expect(phone.text(`Chat with ${sender.handle}`)).toBeVisible();
   await phone.inspect('moderation-reports');
   await tapRow(phone, 'Chat with');
+  await expect(phone.text('Take that back.')).toBeVisible();
+  await phone.inspect('report-review-chat');
   await phone.button('Dismiss').click();
-  await tapDialogButton(phone, 'Dismiss report');
+  await confirmDialog(phone, 'Dismiss report');
 
   await phone.getByRole('tab', { name: 'Suspended' }).click();
   await expect(phone.button(/^Restore/)).toBeVisible();
   await phone.inspect('moderation-suspensions');
   await phone.button(/^Restore/).click();
-  await tapDialogButton(phone, 'Restore');
+  await confirmDialog(phone, 'Restore');
   await expect(phone.heading('Nobody is suspended')).toBeVisible();
 
   await phone.getByRole('tab', { name: 'History' }).click();

@@ -6,10 +6,11 @@ import { signUpNearby } from '../support/presence.js';
 import { assertAbsent } from '../support/privacy.js';
 import { createSale } from '../support/sales.js';
 import { allowCamera } from './support/camera.js';
+import { confirmDialog } from './support/chat.js';
 import { enterCode, openOrganiserScanner } from './support/door.js';
 import { expect, test } from './support/fixtures.js';
 import { getPin } from './support/map.js';
-import { openSettings, signInByEmail, tapDialogButton, tapRow } from './support/settings.js';
+import { openSettings, signInByEmail, tapRow } from './support/settings.js';
 
 const NIGHT_TEXT_COLOUR = 'rgb(255, 255, 255)';
 
@@ -52,7 +53,7 @@ test('a blocked person leaves the map, and returns when unblocked in Settings', 
   const phone = await openPhone(await signUpNearby(server));
   await getPin(phone, name).click();
   await phone.button('Block').click();
-  await tapDialogButton(phone, 'Block');
+  await confirmDialog(phone, 'Block');
   await expect(getPin(phone, name)).toBeHidden();
 
   await openSettings(phone);
@@ -60,7 +61,7 @@ test('a blocked person leaves the map, and returns when unblocked in Settings', 
   await expect(phone.button(`Unblock ${name}`)).toBeVisible();
   await phone.inspect('blocked-users');
   await phone.button(`Unblock ${name}`).click();
-  await tapDialogButton(phone, 'Unblock');
+  await confirmDialog(phone, 'Unblock');
   await expect(phone.heading('Nobody is blocked')).toBeVisible();
   await phone.inspect('blocked-users-empty');
 
@@ -89,7 +90,7 @@ test('deleting the account lists what is lost, waits for a booked event, and sig
   await tapRow(phone, 'Delete account');
   await expect(phone.text('Your 2 paid tickets will stop working')).toBeVisible();
   await phone.button('Delete my account').click();
-  await tapDialogButton(phone, 'Delete for good');
+  await confirmDialog(phone, 'Delete for good');
 
   await expect(phone.field('Email address')).toBeVisible();
   expect(await server.ctx.models.Member.findByPk(member.id)).toBeNull();
@@ -129,7 +130,7 @@ test('signing out with quiet places switches off the map, since the phone forget
 
   await tapRow(phone, 'Sign out');
   await expect(phone.text('forgets your quiet places')).toBeVisible();
-  await tapDialogButton(phone, 'Sign out');
+  await confirmDialog(phone, 'Sign out');
 
   await expect(phone.field('Email address')).toBeVisible();
   expect((await server.ctx.models.Member.findByPk(member.id)).onMap).toBe(false);
@@ -162,7 +163,7 @@ test("after A signs out, B offline on that phone has none of A's chats, pins, ti
   await phone.button('Back').click();
   await openSettings(phone);
   await tapRow(phone, 'Sign out');
-  await tapDialogButton(phone, 'Sign out');
+  await confirmDialog(phone, 'Sign out');
 
   const memberB = await server.signUp();
   await signInByEmail(phone, server, memberB.email);

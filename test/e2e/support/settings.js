@@ -3,9 +3,6 @@ import { readCode } from '../../support/server.js';
 /** Taps the row whose title starts with `title`. */
 export const tapRow = (phone, title) => phone.button(new RegExp(`^${title}`)).click();
 
-export const tapDialogButton = (phone, name) =>
-  phone.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
-
 export async function openSettings(phone) {
   await phone.openTab('Me');
   await tapRow(phone, 'Settings');
