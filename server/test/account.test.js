@@ -4,11 +4,11 @@ import { HOUR } from '@pinfolk/common/time';
 import { createActiveMember, findViewsShowingMember } from '../../test/support/activeMember.js';
 import { sendMessage } from '../../test/support/chat.js';
 import { publishEvent } from '../../test/support/events.js';
-import { buyTickets } from '../../test/support/orders.js';
+import { buyTickets, holdSeats } from '../../test/support/orders.js';
 import { failOperation } from '../../test/support/paypal.js';
 import { assertAbsent, dumpDatabase } from '../../test/support/privacy.js';
 import { countStatuses } from '../../test/support/refusals.js';
-import { assertCleanAudit, createMembers, createSale } from '../../test/support/sales.js';
+import { assertCleanAudit, countRemainingSeats, createMembers, createSale } from '../../test/support/sales.js';
 import { serverForFile } from '../../test/support/serverForFile.js';
 
 const FIND_MEMBER_TABLES = `
@@ -164,6 +164,21 @@ describe('account deletion', () => {
     server.paypal.setInterceptor();
     await server.advance(24 * HOUR);
     await assert.doesNotReject(sale.organiser.delete('/me'));
+  });
+
+  test('releases tickets and holds at several events', async () => {
+    const [buyer] = await createMembers(server, 1);
+    const sales = await Promise.all([10, 20].map((capacity) => createSale(server, { capacity })));
+    for (const { event, buyer: otherBuyer } of sales) {
+      await buyTickets(otherBuyer, event);
+      await buyTickets(buyer, event, { qty: 2 });
+      await holdSeats(buyer, event, { qty: 3 });
+    }
+
+    await buyer.delete('/me');
+
+    assert.deepEqual(await Promise.all(sales.map(({ event }) => countRemainingSeats(friend, event))), [9, 19]);
+    await assertCleanAudit(server);
   });
 
   test('concurrent with an RSVP leaves no seat taken and causes no server error', async () => {

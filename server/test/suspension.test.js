@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
 import { createActiveMember, findViewsShowingMember } from '../../test/support/activeMember.js';
 import { scanCode } from '../../test/support/door.js';
+import { createTicketType, publishEvent } from '../../test/support/events.js';
 import { sendReport, signUpModerator, suspendMember } from '../../test/support/moderation.js';
-import { listEventTickets } from '../../test/support/orders.js';
-import { assertCleanAudit } from '../../test/support/sales.js';
+import { buyTickets, listEventTickets } from '../../test/support/orders.js';
+import { assertCleanAudit, readOrder } from '../../test/support/sales.js';
 import { serverForFile } from '../../test/support/serverForFile.js';
 
 const SUSPENDED_ERROR = { status: 403, code: 'suspended' };
@@ -93,6 +94,19 @@ describe('a suspension', () => {
     await suspendedMember.delete('/me');
     return { email: suspendedMember.email, liftSuspension };
   }
+
+  test("refunds the buyers of each of its member's events", async () => {
+    const host = await server.signUp();
+    const overrides = { ticketTypes: [createTicketType()] };
+    const events = [await publishEvent(host, overrides), await publishEvent(host, overrides)];
+    const purchases = await Promise.all(events.map((event) => buyTickets(friend, event)));
+
+    await suspendMember(server, host);
+    await server.finishJobs();
+
+    for (const { order } of purchases) assert.equal((await readOrder(friend, order)).status, 'refunded');
+    await assertCleanAudit(server);
+  });
 
   test('survives any number of account deletions', async () => {
     const { email } = await suspendAndDeleteMember();

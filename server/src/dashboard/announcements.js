@@ -52,7 +52,7 @@ export function sendAnnouncement(ctx, organiserId, eventId, text) {
       { transaction },
     );
     const payload = { announcementId: announcement.id };
-    await notifyHolders(ctx, { eventId, job: 'deliverAnnouncement', payload }, transaction);
+    await notifyHolders(ctx, { eventIds: [eventId], job: 'deliverAnnouncement', payload }, transaction);
     return presentAnnouncement(announcement);
   });
 }

@@ -11,11 +11,10 @@ export async function cancelUpcomingEvents(ctx, where, transaction) {
     { status: 'cancelled' },
     { where: { ...where, status: 'published', endAt: { [Op.gt]: ctx.clock.now() } }, returning: ['id'], transaction },
   );
-  for (const { id } of events) {
-    // Holders are found by their live tickets, so this must precede `closeSales`.
-    await notifyHolders(ctx, { eventId: id, job: 'sendCancellationNotice' }, transaction);
-    await closeSales(ctx, id, transaction);
-  }
+  const eventIds = events.map((event) => event.id);
+  // Holders are found by their live tickets, so this must precede `closeSales`.
+  await notifyHolders(ctx, { eventIds, job: 'sendCancellationNotice' }, transaction);
+  await closeSales(ctx, eventIds, transaction);
 }
 
 /** Cancels an organiser's published event, and returns it. Idempotent. */

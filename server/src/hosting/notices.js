@@ -21,7 +21,7 @@ export async function queueChangeNotices(ctx, event, transaction) {
     throw conflict('too_many_changes', `An event with guests can change its time or place ${MAX_REVISIONS} times`);
   }
   await event.update({ revision }, { transaction });
-  await notifyHolders(ctx, { eventId: event.id, job: 'sendChangeNotice', payload: { revision } }, transaction);
+  await notifyHolders(ctx, { eventIds: [event.id], job: 'sendChangeNotice', payload: { revision } }, transaction);
 }
 
 /** Job: sends one holder the current time and venue. Does nothing when a later revision or a cancellation exists. */

@@ -37,7 +37,7 @@ async function updateSeatsAndTickets(ctx, inventory, changes, transaction) {
 
   // `refundReason` is set once, when the refund starts.
   const refundedIds = selectChanged(changes, 'refundReason').map((order) => order.id);
-  if (refundedIds.length > 0) await voidTickets(ctx, inventory, { orderId: refundedIds }, transaction);
+  if (refundedIds.length > 0) await voidTickets(ctx, [inventory], { orderId: refundedIds }, transaction);
 }
 
 /** @param {OrderChange[]} changes */

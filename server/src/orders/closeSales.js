@@ -1,5 +1,5 @@
 import { addJob } from '../jobs/addJob.js';
-import { changeSeats, signalEventChanged } from '../seats/seats.js';
+import { changeSeatsOfEvents, signalEventChanged } from '../seats/seats.js';
 import { voidTickets } from '../tickets/issuing.js';
 import { notifyBuyers } from './changeOrder.js';
 import { expireHolds } from './holds.js';
@@ -8,20 +8,20 @@ import { expireHolds } from './holds.js';
 const BEGIN_REFUNDS = `
   update orders set refund_state = 'pending', refund_reason = 'cancelled', refund_request_id = gen_random_uuid(),
     check_at = $now, check_count = 0
-  where event_id = $eventId and status = 'paid' and refund_state is null
+  where event_id = any($eventIds) and status = 'paid' and refund_state is null
   returning id, buyer_id as "buyerId"`;
 
 /**
- * Voids the event's tickets, expires its holds, and marks each paid order for refund. Call it in the `transaction`
- * that cancels the event: the refunds are then durable, and reconciliation completes them even after a crash.
+ * Voids the events' tickets, expires their holds, and marks each paid order for refund. Call it in the `transaction`
+ * that cancels the events: the refunds are then durable, and reconciliation completes them even after a crash.
  */
-export async function closeSales(ctx, eventId, transaction) {
-  await changeSeats(ctx, eventId, transaction, async (inventory) => {
-    await voidTickets(ctx, inventory, {}, transaction);
-    const expiredOrders = await expireHolds(ctx, inventory, {}, transaction);
-    const refundedOrders = await ctx.db.rows(BEGIN_REFUNDS, { eventId, now: inventory.now }, transaction);
+export async function closeSales(ctx, eventIds, transaction) {
+  await changeSeatsOfEvents(ctx, eventIds, transaction, async (inventories) => {
+    await voidTickets(ctx, inventories, {}, transaction);
+    const expiredOrders = await expireHolds(ctx, inventories, {}, transaction);
+    const refundedOrders = await ctx.db.rows(BEGIN_REFUNDS, { eventIds, now: ctx.clock.now() }, transaction);
     if (refundedOrders.length > 0) await addJob(ctx, 'reconcileDueOrders', {}, transaction);
     notifyBuyers(ctx, [...expiredOrders, ...refundedOrders], transaction);
   });
-  signalEventChanged(ctx, eventId, transaction);
+  for (const eventId of eventIds) signalEventChanged(ctx, eventId, transaction);
 }

@@ -1,5 +1,5 @@
 import { formatMoney } from '@pinfolk/common/money';
-import { changeSeats } from '../seats/seats.js';
+import { changeSeatsOfEvents } from '../seats/seats.js';
 import { readBalances } from './balances.js';
 import { expireHolds } from './holds.js';
 
@@ -11,8 +11,7 @@ const CHECK_UNSETTLED_ORDERS = `
       as "hasUnsettledSales",
     exists (select from orders where buyer_id = $memberId and ${IS_UNSETTLED}) as "hasUnsettledPurchases"`;
 
-// Sorted, so that concurrent deletions lock events in the same order.
-const FIND_ORDERED_EVENTS = 'select distinct event_id as id from orders where buyer_id = $buyerId order by 1';
+const FIND_ORDERED_EVENTS = 'select distinct event_id as id from orders where buyer_id = $buyerId';
 
 const UNSETTLED_SALES_NOTICE = {
   code: 'refunds_unfinished',
@@ -47,9 +46,10 @@ export async function listDeletionNotices(ctx, memberId, transaction) {
 
 /** Expires all holds of `buyerId`. A capture that is in flight for one of them is then refunded as late. */
 export async function releaseMemberHolds(ctx, buyerId, transaction) {
-  for (const { id } of await ctx.db.rows(FIND_ORDERED_EVENTS, { buyerId }, transaction)) {
-    await changeSeats(ctx, id, transaction, (inventory) => expireHolds(ctx, inventory, { buyerId }, transaction));
-  }
+  const eventIds = (await ctx.db.rows(FIND_ORDERED_EVENTS, { buyerId }, transaction)).map((row) => row.id);
+  await changeSeatsOfEvents(ctx, eventIds, transaction, (inventories) =>
+    expireHolds(ctx, inventories, { buyerId }, transaction),
+  );
 }
 
 /** Releases the member's holds and removes their identity from their orders, which remain as financial records. */

@@ -5,6 +5,7 @@ import { after, before, HOUR } from '@pinfolk/common/time';
 import { conflict, invalid, tooMany } from '../errors.js';
 import { findPayeeAccount } from '../payments/accounts.js';
 import { createGroupCommit, isAccepted, mapRequests } from '../seats/groupCommit.js';
+import { releaseLines } from '../seats/inventory.js';
 import { isPaymentUnsettled } from './states.js';
 
 // Per buyer and event. It is counted in the group commit, because the shared limiter costs one query per request.
@@ -99,18 +100,19 @@ export const createHold = createGroupCommit(async (ctx, inventory, requests, tra
 });
 
 /**
- * Expires the event's holds that match `where`, releases their seats, and returns those orders.
- * @param {import('../seats/inventory.js').Inventory} inventory
+ * Expires the locked events' holds that match `where`, releases their seats, and returns those orders.
+ * @param {import('../seats/inventory.js').Inventory[]} inventories
  */
-export async function expireHolds({ models }, inventory, where, transaction) {
+export async function expireHolds({ models }, inventories, where, transaction) {
   const [, orders] = await models.Order.update(
     { status: 'expired' },
     {
-      where: { ...where, eventId: inventory.event.id, status: 'held' },
+      where: { ...where, eventId: inventories.map(({ event }) => event.id), status: 'held' },
       returning: ['id', 'buyer_id', 'lines'],
       transaction,
     },
   );
-  for (const { lines } of orders) inventory.releaseSeats(lines, 'held');
+  const lines = orders.flatMap((order) => order.lines);
+  releaseLines(inventories, lines, 'held');
   return orders;
 }

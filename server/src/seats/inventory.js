@@ -24,6 +24,11 @@ export function createInventory(event, typeRows, now) {
 
   const countTakenSeats = () => [...types.values()].reduce((total, type) => total + type.sold + type.held, 0);
 
+  const listChangedTypes = () =>
+    [...types.values()].filter(
+      ({ sold, held }, index) => sold !== typeRows[index].sold || held !== typeRows[index].held,
+    );
+
   function addSeats(lines, counter) {
     for (const { ticketTypeId, qty } of lines) types.get(ticketTypeId)[counter] += qty;
   }
@@ -55,6 +60,7 @@ export function createInventory(event, typeRows, now) {
     types,
     isOpen,
     countTakenSeats,
+    listChangedTypes,
     findRefusal,
     releaseSeats,
 
@@ -84,4 +90,17 @@ export function createInventory(event, typeRows, now) {
       addSeats(lines, 'sold');
     },
   };
+}
+
+/**
+ * Releases each of `lines` in the inventory that has its ticket type.
+ * @param {Inventory[]} inventories
+ * @param {Line[]} lines
+ * @param {Counter} counter
+ */
+export function releaseLines(inventories, lines, counter) {
+  for (const inventory of inventories) {
+    const eventLines = lines.filter((line) => inventory.types.has(line.ticketTypeId));
+    inventory.releaseSeats(eventLines, counter);
+  }
 }

@@ -12,25 +12,27 @@ const READ_SEATS = `
     group by 1) holds using (id)
   where event_id = any($eventIds)`;
 
-const LOCK_EVENT = `
+// Sorted, so that concurrent transactions lock events in the same order.
+const LOCK_EVENTS = `
   select id, organiser_id as "organiserId", title, status, end_at as "endAt", capacity, currency
-  from events where id = $eventId for no key update`;
+  from events where id = any($eventIds) order by id for no key update`;
 
 const EXPIRE_HOLDS_AND_READ_TYPES = `
   with lapsed as (
-    update orders set status = 'expired' where event_id = $eventId and status = 'held' and held_until <= $now
+    update orders set status = 'expired' where event_id = any($eventIds) and status = 'held' and held_until <= $now
     returning lines)
-  select id, name, price_minor as "priceMinor", quantity, sold, held,
+  select id, event_id as "eventId", name, price_minor as "priceMinor", quantity, sold, held,
     sales_start as "salesStart", sales_end as "salesEnd",
     (select coalesce(sum(qty), 0)::int from lapsed, jsonb_to_recordset(lines) as line("ticketTypeId" uuid, qty int)
      where "ticketTypeId" = id) as "lapsedCount"
-  from ticket_types where event_id = $eventId order by position`;
+  from ticket_types where event_id = any($eventIds) order by position`;
 
 const SAVE_COUNTERS = `
   with types as (
     update ticket_types set sold = counted.sold, held = counted.held
     from json_to_recordset($types) as counted(id uuid, sold int, held int) where ticket_types.id = counted.id)
-  update events set seats_taken = $takenCount where id = $eventId`;
+  update events set seats_taken = counted.taken_count
+  from unnest($eventIds::uuid[], $takenCounts::int[]) as counted(id, taken_count) where events.id = counted.id`;
 
 const FIND_EVENTS_WITH_LAPSED_HOLDS = `
   select distinct event_id as id from orders where status = 'held' and held_until <= $now`;
@@ -47,34 +49,48 @@ export function signalEventChanged({ db, live }, eventId, transaction) {
   db.afterCommit(transaction, () => live.signal('eventChanged', { eventId }));
 }
 
+function openInventory(event, storedTypes, now) {
+  const eventTypes = storedTypes.filter((type) => type.eventId === event.id);
+  const inventory = createInventory(event, eventTypes, now);
+  const lapsedLines = eventTypes.map(({ id, lapsedCount }) => ({ ticketTypeId: id, qty: lapsedCount }));
+  inventory.releaseSeats(lapsedLines, 'held');
+  return inventory;
+}
+
+async function saveCounters(ctx, inventories, transaction) {
+  const changedInventories = inventories.filter((inventory) => inventory.listChangedTypes().length > 0);
+  if (changedInventories.length === 0) return;
+  const eventIds = changedInventories.map((inventory) => inventory.event.id);
+  const takenCounts = changedInventories.map((inventory) => inventory.countTakenSeats());
+  const types = JSON.stringify(changedInventories.flatMap((inventory) => inventory.listChangedTypes()));
+  await ctx.db.rows(SAVE_COUNTERS, { eventIds, takenCounts, types }, transaction);
+  for (const eventId of eventIds) signalEventChanged(ctx, eventId, transaction);
+}
+
 /**
- * Locks the event, expires its lapsed holds, calls `applyChange`, and saves the counters. Nothing else writes them.
+ * Locks the events, expires their lapsed holds, calls `applyChange`, and saves the counters. Nothing else writes them.
  * @template Result
- * @param {(inventory: import('./inventory.js').Inventory) => Result | Promise<Result>} applyChange
+ * @param {(inventories: import('./inventory.js').Inventory[]) => Result | Promise<Result>} applyChange Receives one
+ *   inventory for each of `eventIds` that exists.
  * @returns {Promise<Result>}
  */
-export async function changeSeats(ctx, eventId, transaction, applyChange) {
-  const [event] = await ctx.db.rows(LOCK_EVENT, { eventId }, transaction);
-  if (!event) throw notFound('We could not find that event');
+export async function changeSeatsOfEvents(ctx, eventIds, transaction, applyChange) {
+  const events = await ctx.db.rows(LOCK_EVENTS, { eventIds }, transaction);
   // This needs a second statement: the snapshot of the first predates its wait for the lock.
   const now = ctx.clock.now();
-  const storedTypes = await ctx.db.rows(EXPIRE_HOLDS_AND_READ_TYPES, { eventId, now }, transaction);
-  const inventory = createInventory(event, storedTypes, now);
-  const lapsedLines = storedTypes.map(({ id, lapsedCount }) => ({ ticketTypeId: id, qty: lapsedCount }));
-  inventory.releaseSeats(lapsedLines, 'held');
-
-  const result = await applyChange(inventory);
-
-  const changedTypes = [...inventory.types.values()].filter(
-    ({ sold, held }, index) => sold !== storedTypes[index].sold || held !== storedTypes[index].held,
-  );
-  if (changedTypes.length > 0) {
-    const bind = { eventId, types: JSON.stringify(changedTypes), takenCount: inventory.countTakenSeats() };
-    await ctx.db.rows(SAVE_COUNTERS, bind, transaction);
-    signalEventChanged(ctx, eventId, transaction);
-  }
+  const storedTypes = await ctx.db.rows(EXPIRE_HOLDS_AND_READ_TYPES, { eventIds, now }, transaction);
+  const inventories = events.map((event) => openInventory(event, storedTypes, now));
+  const result = await applyChange(inventories);
+  await saveCounters(ctx, inventories, transaction);
   return result;
 }
+
+/** `changeSeatsOfEvents` for one event, whose inventory `applyChange` receives. Throws 404 for an unknown event. */
+export const changeSeats = (ctx, eventId, transaction, applyChange) =>
+  changeSeatsOfEvents(ctx, [eventId], transaction, ([inventory]) => {
+    if (!inventory) throw notFound('We could not find that event');
+    return applyChange(inventory);
+  });
 
 /** Returns the same as `readSeats` for one event, and locks its counters until `transaction` ends. */
 export const lockSeats = (ctx, eventId, transaction) =>

@@ -1,4 +1,4 @@
-import { changeSeats } from '../seats/seats.js';
+import { changeSeatsOfEvents } from '../seats/seats.js';
 import { voidTickets } from './issuing.js';
 
 const COUNT_UPCOMING_TICKETS = `
@@ -6,9 +6,8 @@ const COUNT_UPCOMING_TICKETS = `
   from tickets join events on events.id = event_id
   where holder_id = $memberId and tickets.status <> 'cancelled' and end_at > $now`;
 
-// Sorted, so that concurrent deletions lock events in the same order.
 const FIND_TICKETED_EVENTS = `
-  select distinct event_id as id from tickets where holder_id = $memberId and status <> 'cancelled' order by 1`;
+  select distinct event_id as id from tickets where holder_id = $memberId and status <> 'cancelled'`;
 
 const formatSubject = (count, noun) => (count === 1 ? `Your ${noun}` : `Your ${count} ${noun}s`);
 
@@ -25,9 +24,8 @@ export async function listDeletionNotices({ db, clock }, memberId, transaction) 
 export async function releaseMemberTickets(ctx, memberId, transaction) {
   // This lock blocks concurrent ticket inserts, whose seats would otherwise stay counted after the cascade.
   await ctx.db.rows('select from members where id = $memberId for update', { memberId }, transaction);
-  for (const { id } of await ctx.db.rows(FIND_TICKETED_EVENTS, { memberId }, transaction)) {
-    await changeSeats(ctx, id, transaction, (inventory) =>
-      voidTickets(ctx, inventory, { holderId: memberId }, transaction),
-    );
-  }
+  const eventIds = (await ctx.db.rows(FIND_TICKETED_EVENTS, { memberId }, transaction)).map((row) => row.id);
+  await changeSeatsOfEvents(ctx, eventIds, transaction, (inventories) =>
+    voidTickets(ctx, inventories, { holderId: memberId }, transaction),
+  );
 }

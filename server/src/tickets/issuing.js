@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addJobs } from '../jobs/addJobs.js';
+import { releaseLines } from '../seats/inventory.js';
 import { mintTicketCode } from './codes.js';
 
 /** @typedef {import('../seats/inventory.js').Inventory} Inventory */
@@ -32,19 +33,19 @@ export async function issueTickets(ctx, inventory, bookings, transaction) {
 }
 
 /**
- * Cancels the event's tickets that match `where`, and releases their seats.
- * @param {Inventory} inventory
+ * Cancels the locked events' tickets that match `where`, and releases their seats.
+ * @param {Inventory[]} inventories
  * @param {import('sequelize').WhereOptions} where
  */
-export async function voidTickets({ models }, inventory, where, transaction) {
+export async function voidTickets({ models }, inventories, where, transaction) {
   const [, voidedTickets] = await models.Ticket.update(
     { status: 'cancelled' },
     {
-      where: { eventId: inventory.event.id, status: ['valid', 'checked_in'], ...where },
+      where: { eventId: inventories.map(({ event }) => event.id), status: ['valid', 'checked_in'], ...where },
       returning: ['ticket_type_id'],
       transaction,
     },
   );
   const lines = voidedTickets.map(({ ticketTypeId }) => ({ ticketTypeId, qty: 1 }));
-  inventory.releaseSeats(lines, 'sold');
+  releaseLines(inventories, lines, 'sold');
 }

@@ -4,7 +4,9 @@ import { formatEventTime } from '../events/times.js';
 import { addJobs } from '../jobs/addJobs.js';
 import { sendToContact } from '../members/contact.js';
 
-const FIND_HOLDERS = `select distinct holder_id as "memberId" from tickets where event_id = $eventId and status <> 'cancelled'`;
+const FIND_HOLDERS = `
+  select distinct holder_id as "memberId", event_id as "eventId" from tickets
+  where event_id = any($eventIds) and status <> 'cancelled'`;
 
 const READ_BOOKING = `
   select reference, ticket_types.name as "typeName", email, phone, tickets.event_id as "eventId", title,
@@ -16,10 +18,10 @@ const READ_BOOKING = `
   where tickets.id = any($ticketIds) and tickets.status <> 'cancelled'
   order by position, tickets.id`;
 
-/** Queues `job` once for each holder of a live ticket, with `memberId` and `eventId` added to its payload. */
-export async function notifyHolders(ctx, { eventId, job, payload }, transaction) {
-  const holders = await ctx.db.rows(FIND_HOLDERS, { eventId }, transaction);
-  const payloads = holders.map(({ memberId }) => ({ ...payload, memberId, eventId }));
+/** Queues `job` once per event and holder of a live ticket, with `memberId` and `eventId` added to its payload. */
+export async function notifyHolders(ctx, { eventIds, job, payload }, transaction) {
+  const holders = await ctx.db.rows(FIND_HOLDERS, { eventIds }, transaction);
+  const payloads = holders.map(({ memberId, eventId }) => ({ ...payload, memberId, eventId }));
   await addJobs(ctx, job, payloads, transaction);
 }
 

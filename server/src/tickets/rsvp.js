@@ -49,7 +49,7 @@ export function cancelRsvp(ctx, memberId, ticketId) {
     const { eventId, orderId } = await readTicket(ctx, memberId, ticketId, transaction);
     if (orderId) throw conflict('paid_ticket', 'A paid ticket can only be refunded by the organiser');
     await changeSeats(ctx, eventId, transaction, (inventory) =>
-      voidTickets(ctx, inventory, { id: ticketId, status: 'valid' }, transaction),
+      voidTickets(ctx, [inventory], { id: ticketId, status: 'valid' }, transaction),
     );
     // The status is checked after the conditional update, because a concurrent check-in can win the row.
     const ticket = await readTicket(ctx, memberId, ticketId, transaction);
