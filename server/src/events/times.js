@@ -6,11 +6,19 @@ import { getOffsetMinutes } from './zoneOffsets.js';
 
 const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 const OFFSET_SUFFIX = /(Z|[+-]\d\d:\d\d)$/;
+const TITLE_CASE = /^[A-Z][a-z]+([/_][A-Z][a-z]+)+$/;
 
 const toZonedTime = (instant, tz) => DateTime.fromJSDate(instant, { zone: tz, locale: 'en-GB' });
 
 /** Returns whether `tz` names an IANA zone. A bare offset such as `+01:00` has no clock changes, so it does not count. */
 export const isTimeZone = (tz) => /^[a-z]/i.test(tz) && IANAZone.isValidZone(tz);
+
+/**
+ * Returns the zone `tz` in standard letter case. Intl accepts any case, and Luxon caches each spelling permanently.
+ * A name in title case is kept, because Intl replaces some current names with old ones (Asia/Kolkata, Asia/Calcutta).
+ */
+export const normalizeTimeZone = (tz) =>
+  TITLE_CASE.test(tz) ? tz : new Intl.DateTimeFormat('en', { timeZone: tz }).resolvedOptions().timeZone;
 
 export const findTimeZone = ({ lat, lng }) => lookUpTimeZone(lat, lng);
 

@@ -52,11 +52,16 @@ export function createPayPalTransport(apiUrl, timeoutMs) {
       timeoutMs,
     });
 
+  function evictExpiredTokens() {
+    for (const [cacheKey, { expiresAt }] of tokenCache) if (expiresAt <= Date.now()) tokenCache.delete(cacheKey);
+  }
+
   /** Returns a cached token unless it has expired or equals `rejectedToken`. Concurrent callers share one request. */
   async function getAccessToken(credentials, rejectedToken) {
     const cacheKey = encodeCredentials(credentials);
     let entry = tokenCache.get(cacheKey);
     if (!entry || entry.expiresAt <= Date.now() || (rejectedToken && entry.token === rejectedToken)) {
+      evictExpiredTokens();
       entry = { response: requestToken(credentials), expiresAt: Infinity };
       tokenCache.set(cacheKey, entry);
     }

@@ -1,7 +1,7 @@
 import { DEFAULT_CURRENCY } from '@pinfolk/common/money';
 import { findEventErrors, hasVenue, isOnline } from '@pinfolk/common/schemas/events';
 import { invalid } from '../errors.js';
-import { findTimeZone, isTimeZone, parseEventTime, toWallClock } from '../events/times.js';
+import { findTimeZone, isTimeZone, normalizeTimeZone, parseEventTime, toWallClock } from '../events/times.js';
 
 const NEW_EVENT = { description: '', coverId: null, currency: DEFAULT_CURRENCY, ticketTypes: [] };
 const DEFAULT_TICKET_TYPE = { name: 'Free entry', priceMinor: 0 };
@@ -15,7 +15,7 @@ function resolveVenue({ mode, venueName, lat, lng }) {
 function resolveTimeZone(tz, { lat, lng }) {
   if (!tz && typeof lat === 'number' && typeof lng === 'number') return findTimeZone({ lat, lng });
   if (!tz || !isTimeZone(tz)) throw invalid({ tz: 'Choose a time zone, such as Europe/London' });
-  return tz;
+  return normalizeTimeZone(tz);
 }
 
 /** Returns `time` as a Date, or null when it is unset. Throws 400 naming `field` when a clock change skips it. */
