@@ -195,7 +195,7 @@ describe('a sync of offline scans', () => {
   test('rejects more than LIMITS.scansPerSync scans', async () => {
     const { ticket, sync } = await setUpDoor();
     const scans = Array.from({ length: LIMITS.scansPerSync + 1 }, () => createOfflineScan(ticket.code));
-    await assertInvalid(sync(...scans), 'scans');
+    await assertInvalid(sync(...scans), 'scans', /at most 500 scans/);
   });
 
   test('rejects a scannedAt that has no offset or is out of range', async () => {

@@ -39,7 +39,7 @@ describe('creating an event', () => {
   const withTypes = (...overrides) => ({ ticketTypes: overrides.map(createTicketType) });
   const INVALID_INPUTS = [
     ['a blank title', 'title', { title: '  ' }],
-    ['a capacity over the limit', 'capacity', { capacity: 100_001 }],
+    ['a capacity over the limit', 'capacity', { capacity: 100_001 }, /to 100,000/],
     ['an end before the start', 'endAt', createEventTimes(DAY, -1000)],
     ['30 February', 'startAt', { startAt: '2090-02-30T19:00' }],
     ['an unknown time zone', 'tz', { tz: 'Mars/Olympus' }],
@@ -51,10 +51,11 @@ describe('creating an event', () => {
     ['a price of TWD 99.50', 'ticketTypes.0.priceMinor', withTypes({ currency: 'TWD', priceMinor: 99.5 })],
     ['two currencies', 'ticketTypes.1.currency', withTypes({}, { currency: 'EUR' })],
     ['sales that open after the end', 'ticketTypes.0.salesStart', withTypes({ salesStart: '2090-01-01T10:00' })],
-    ['21 ticket types', 'ticketTypes', withTypes(...Array(21).fill({}))],
+    ['21 ticket types', 'ticketTypes', withTypes(...Array(21).fill({})), /at most 20 ticket types/],
   ];
-  for (const [description, field, overrides] of INVALID_INPUTS) {
-    test(`rejects ${description}, naming ${field}`, () => assertInvalid(createDraft(organiser, overrides), field));
+  for (const [description, field, overrides, messagePattern] of INVALID_INPUTS) {
+    test(`rejects ${description}, naming ${field}`, () =>
+      assertInvalid(createDraft(organiser, overrides), field, messagePattern));
   }
 });
 
@@ -89,6 +90,11 @@ describe('time zones', () => {
     });
     const [{ salesStart, salesStartLocal }] = ticketTypes;
     assert.deepEqual([salesStart, salesStartLocal], ['2027-03-20T14:00:00.000Z', '2027-03-20T10:00']);
+  });
+
+  test('the zone name is stored in standard letter case', async () => {
+    const { tz } = await createDraft(organiser, { tz: 'europe/BERLIN' });
+    assert.equal(tz, 'Europe/Berlin');
   });
 
   test('the zone defaults from the venue', async () => {

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 
-/** Asserts that a call is refused as bad input, naming this field. */
-export const assertInvalid = (call, field) =>
+/** Asserts that `call` is refused as bad input, with a message for `field` that matches `messagePattern`. */
+export const assertInvalid = (call, field, messagePattern = /./) =>
   assert.rejects(call, ({ status, fields }) => {
     assert.equal(status, 400);
     assert.ok(field in fields, `Expected a message for ${field}, and got ${JSON.stringify(fields)}`);
+    assert.match(fields[field], messagePattern);
     return true;
   });
 
