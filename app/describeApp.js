@@ -2,6 +2,18 @@ const BUNDLE_ID = 'app.pinfolk';
 
 // The server's pages that open in the app when it is installed.
 const LINKED_PATHS = ['/e/', '/door/'];
+// Expo's template and libraries declare these.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_BACKGROUND_LOCATION',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.RECORD_AUDIO',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+];
 
 /**
  * The Expo config that every entry point shares.
@@ -26,13 +38,7 @@ module.exports = function describeApp({ apiUrl, assets }) {
       // Tickets, guest lists and quiet places stay on the phone.
       allowBackup: false,
       adaptiveIcon: { foregroundImage: `${assets}/adaptive-icon.png`, backgroundColor: '#00A9B4' },
-      blockedPermissions: [
-        'ACCESS_BACKGROUND_LOCATION',
-        'RECORD_AUDIO',
-        'SYSTEM_ALERT_WINDOW',
-        'READ_EXTERNAL_STORAGE',
-        'WRITE_EXTERNAL_STORAGE',
-      ].map((permission) => `android.permission.${permission}`),
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
       intentFilters: [
         {
           action: 'VIEW',
@@ -73,6 +79,11 @@ module.exports = function describeApp({ apiUrl, assets }) {
         { photosPermission: 'Pinfolk uses only the photos that you pick.', microphonePermission: false },
       ],
       ['expo-secure-store', { faceIDPermission: false }],
+      // The app is in English only, so a right-to-left system language must not mirror it.
+      ['expo-localization', { supportsRTL: false }],
+      // The offline door list of an event with 100,000 tickets takes about 5 MB.
+      ['@pinfolk/app/plugins/withAsyncStorageSize', { megabytes: 64 }],
+      '@pinfolk/app/plugins/withoutPushEntitlement',
       ['expo-notifications', { icon: `${assets}/notification-icon.png`, color: '#00A9B4' }],
       [
         'expo-splash-screen',
