@@ -1,6 +1,5 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { DialogProvider } from './components/contexts/DialogContext';
 import { ServicesContext } from './components/contexts/ServicesContext';
 import { SessionProvider } from './components/contexts/SessionContext';
 import { ThemeProvider } from './components/contexts/ThemeContext';
@@ -15,9 +14,7 @@ export function App({ services }) {
         <ServicesContext value={services}>
           <ThemeProvider>
             <SessionProvider>
-              <DialogProvider>
-                <AppNavigator />
-              </DialogProvider>
+              <AppNavigator />
             </SessionProvider>
             <Toasts />
           </ThemeProvider>

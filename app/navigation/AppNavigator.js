@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState } from 'react';
+import { DialogProvider } from '../components/contexts/DialogContext';
 import { RealtimeProvider } from '../components/contexts/RealtimeContext';
 import { useAccount } from '../components/contexts/SessionContext';
 import { CrashBoundary } from '../components/CrashBoundary';
@@ -20,7 +21,7 @@ function SignedOut() {
   );
 }
 
-/** Each sign-in gets a cache and a connection of its own, so that nothing of one account reaches the next. */
+/** Each sign-in gets its own cache, connection and dialogs, so that nothing of one account reaches the next. */
 function SignedIn({ account, incomingLink }) {
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => persistOptionsFor(account));
@@ -28,7 +29,9 @@ function SignedIn({ account, incomingLink }) {
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       <RealtimeProvider>
-        <MemberNavigator isNew={account.isNew} incomingLink={incomingLink} />
+        <DialogProvider>
+          <MemberNavigator isNew={account.isNew} incomingLink={incomingLink} />
+        </DialogProvider>
       </RealtimeProvider>
     </PersistQueryClientProvider>
   );

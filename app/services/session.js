@@ -15,7 +15,7 @@ const SIGNED_IN_AS = 'signedInAs';
  * Who is signed in, their tokens, and the API client that carries them.
  * @param {import('./device').Services} services
  */
-export function createSession({ apiUrl, tokenStore, storage, alerts, share }) {
+export function createSession({ apiUrl, tokenStore, storage, alerts, cache }) {
   const listeners = new Set();
   /** @type {Account | null | undefined} Undefined until the stored session has been read. */
   let account;
@@ -40,8 +40,8 @@ export function createSession({ apiUrl, tokenStore, storage, alerts, share }) {
       tokenStore.clear(),
       wipeAccountStorage(storage),
       alerts.clearAll(),
+      cache.clearAll(),
     ]);
-    share.deleteSharedFiles();
   }
 
   async function fetchNewTokens(current) {
@@ -79,7 +79,13 @@ export function createSession({ apiUrl, tokenStore, storage, alerts, share }) {
 
     async restore() {
       const memberId = await storage.getItem(SIGNED_IN_AS);
-      tokens = memberId && (await tokenStore.load());
+      try {
+        tokens = memberId && (await tokenStore.load());
+      } catch {
+        // Android's keystore can fail. Nothing is erased, so that signing in again recovers any unsent scans.
+        become(null);
+        return;
+      }
       if (tokens) become(memberId);
       else await forget();
     },

@@ -1,5 +1,4 @@
 import { App } from '@pinfolk/app/App';
-import { createSocketRealtime } from '@pinfolk/app/services/realtime';
 import { createLocalPushChannel } from '@pinfolk/dev-app/localPushChannel';
 import { apiUrl } from './addresses';
 import { alerts } from './services/alerts';
@@ -11,6 +10,7 @@ import { MapView } from './services/MapView';
 import { network } from './services/network';
 import { paymentApproval } from './services/paymentApproval';
 import { QrCamera } from './services/QrCamera';
+import { createRealtime } from './services/realtime';
 import { share } from './services/share';
 import { thisPhone } from './simulatedPhone';
 
@@ -19,13 +19,15 @@ const services = {
   apiUrl,
   storage: thisPhone.storage,
   tokenStore: thisPhone.tokenStore,
-  createRealtime: createSocketRealtime,
+  createRealtime,
   createPushChannel: createLocalPushChannel,
   network,
   links,
   location,
   share,
   alerts,
+  // The browser's stand-ins write no files.
+  cache: { clearAll: async () => {} },
   paymentApproval,
   uploadPart: async (uri) => (await fetch(uri)).blob(),
   MapView,

@@ -15,15 +15,15 @@ async function launch(handlers, { freshInstall } = {}) {
   const tokenStore = createMemoryTokenStore(OLD);
   if (!freshInstall) await storage.setItem('signedInAs', 'ada');
   const alerts = createMemoryAlerts();
-  const share = { deleteSharedFiles: jest.fn() };
-  const session = createSession({ apiUrl: 'https://pinfolk.example', storage, tokenStore, alerts, share });
+  const cache = { clearAll: jest.fn() };
+  const session = createSession({ apiUrl: 'https://pinfolk.example', storage, tokenStore, alerts, cache });
   await session.restore();
   return {
     session,
     storage,
     tokenStore,
     alerts,
-    share,
+    cache,
     count: (request) => made.filter((other) => other === request).length,
   };
 }
@@ -89,10 +89,21 @@ test('signOut cancels the scheduled reminders', async () => {
   expect(alerts.reminders).toEqual([]);
 });
 
-test('signOut deletes the shared files, which include data exports', async () => {
-  const { session, share } = await launch({});
+test('signOut clears the file cache, which includes data exports', async () => {
+  const { session, cache } = await launch({});
 
   await session.signOut();
 
-  expect(share.deleteSharedFiles).toHaveBeenCalledTimes(1);
+  expect(cache.clearAll).toHaveBeenCalledTimes(1);
+});
+
+test('an unreadable token store signs out without erasing the account storage', async () => {
+  const { session, tokenStore } = await launch({});
+  const { storage } = session.account();
+  await storage.setItem('scanLog', 'unsent');
+  tokenStore.load = () => Promise.reject(new Error('Could not decrypt the value'));
+
+  await session.restore();
+
+  expect([session.account(), await storage.getItem('scanLog')]).toEqual([null, 'unsent']);
 });

@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import GoogleMap, { Circle, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 
-/** @typedef {{ lat: number, lng: number, zoom: number }} Camera */
+/** @typedef {import('../../components/map/camera').Camera} Camera */
 
 /**
  * @typedef {object} MapMarker
@@ -78,14 +79,17 @@ export function MapView({ camera, onMove, theme, markers = [], circle, padding, 
   const reportedCamera = useRef(null);
   const [isReady, setIsReady] = useState(false);
   const [initialCamera] = useState(() => toGoogleCamera(camera));
+  const isMotionReduced = useReducedMotion();
   const { lat, lng, zoom } = camera;
 
   useEffect(() => {
     const reported = reportedCamera.current;
     reportedCamera.current = null;
     if (!isReady || (reported?.lat === lat && reported.lng === lng && reported.zoom === zoom)) return;
-    mapRef.current.animateCamera(toGoogleCamera({ lat, lng, zoom }), { duration: ANIMATION_MS });
-  }, [isReady, lat, lng, zoom]);
+    const googleCamera = toGoogleCamera({ lat, lng, zoom });
+    if (isMotionReduced) mapRef.current.setCamera(googleCamera);
+    else mapRef.current.animateCamera(googleCamera, { duration: ANIMATION_MS });
+  }, [isReady, isMotionReduced, lat, lng, zoom]);
 
   async function handleRegionChangeComplete(_region, { isGesture }) {
     if (!isGesture) return;

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createSocketRealtime } from '../realtime';
 import { alerts } from './alerts';
+import { cache } from './cache';
 import { cameraPermission } from './cameraPermission';
 import { DatePicker } from './DatePicker';
 import { links } from './links';
@@ -27,6 +28,7 @@ import { uploadPart } from './uploadPart';
  * @property {import('./location').Location} location
  * @property {import('./share').Share} share
  * @property {import('./alerts').Alerts} alerts
+ * @property {import('./cache').Cache} cache
  * @property {import('./paymentApproval').PaymentApproval} paymentApproval
  * @property {typeof uploadPart} uploadPart
  * @property {typeof MapView} MapView
@@ -47,6 +49,7 @@ export const createDeviceServices = (apiUrl) => ({
   location,
   share,
   alerts,
+  cache,
   paymentApproval,
   uploadPart,
   MapView,

@@ -49,9 +49,11 @@ export const location = {
 
   watch(listener) {
     const handleFix = ({ coords }) => listener({ lat: coords.latitude, lng: coords.longitude });
-    const pendingSubscription = ExpoLocation.watchPositionAsync(WATCH_OPTIONS, handleFix).catch(() => {
-      listener(undefined);
-    });
+    const handleError = () => listener(undefined);
+    // Android reports a failure by rejecting, and iOS through the error callback.
+    const pendingSubscription = ExpoLocation.watchPositionAsync(WATCH_OPTIONS, handleFix, handleError).catch(
+      handleError,
+    );
     return () => {
       pendingSubscription.then((subscription) => subscription?.remove());
     };

@@ -1,16 +1,14 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
+import { SHARED_DIRECTORY_NAME } from './cache';
 
 /**
  * Opens the system share sheet.
  * @typedef {object} Share
  * @property {(link: { title: string, url: string }) => Promise<unknown>} shareLink
  * @property {(file: { fileName: string, mimeType: string, content: string }) => Promise<unknown>} shareFile
- * @property {() => void} deleteSharedFiles Deletes the files that `shareFile` wrote. Sign-out calls it.
  */
-
-const getSharedDirectory = () => new Directory(Paths.cache, 'shared');
 
 /** @type {Share} */
 export const share = {
@@ -22,15 +20,10 @@ export const share = {
 
   // The file stays in the cache directory, because on Android the receiving app may read it after the sheet closes.
   async shareFile({ fileName, mimeType, content }) {
-    const directory = getSharedDirectory();
+    const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
     directory.create({ idempotent: true });
     const file = new File(directory, fileName);
     file.write(content);
     await shareAsync(file.uri, { mimeType });
-  },
-
-  deleteSharedFiles() {
-    const directory = getSharedDirectory();
-    if (directory.exists) directory.delete();
   },
 };

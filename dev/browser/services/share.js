@@ -17,7 +17,4 @@ export const share = {
     anchor.click();
     URL.revokeObjectURL(anchor.href);
   },
-
-  // A download leaves no copy in the app's storage.
-  deleteSharedFiles() {},
 };

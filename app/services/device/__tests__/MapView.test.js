@@ -1,5 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import GoogleMap, { Circle, Marker } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 import { day } from '../../../constants/theme';
 import { MapView } from '../MapView';
 
@@ -10,6 +11,7 @@ jest.mock('react-native-maps', () => {
   }
   class MockMap extends NativeView {
     animateCamera = jest.fn();
+    setCamera = jest.fn();
     getCamera = async () => ({ center: { latitude: 42, longitude: -88 }, zoom: 11.5 });
   }
   class MockMarker extends NativeView {
@@ -18,7 +20,11 @@ jest.mock('react-native-maps', () => {
   return { __esModule: true, default: MockMap, Marker: MockMarker, Circle: () => null, PROVIDER_GOOGLE: 'google' };
 });
 
+jest.mock('react-native-reanimated', () => ({ useReducedMotion: jest.fn() }));
+
 jest.useFakeTimers();
+
+beforeEach(() => useReducedMotion.mockReturnValue(false));
 
 const CAMERA = { lat: 41.88, lng: -87.63, zoom: 14 };
 const GESTURE_CAMERA = { lat: 42, lng: -88, zoom: 11.5 };
@@ -56,6 +62,15 @@ test('a new camera animates the map', () => {
   screen.rerender(createMap({ camera: { ...CAMERA, zoom: 12 } }));
 
   expect(googleMap.instance.animateCamera.mock.calls).toMatchObject([[{ zoom: 12 }, {}]]);
+});
+
+test('with reduced motion a new camera is applied without an animation', () => {
+  useReducedMotion.mockReturnValue(true);
+  const googleMap = renderReadyMap();
+  screen.rerender(createMap({ camera: { ...CAMERA, zoom: 12 } }));
+
+  expect(googleMap.instance.setCamera.mock.lastCall).toMatchObject([{ zoom: 12 }]);
+  expect(googleMap.instance.animateCamera).not.toHaveBeenCalled();
 });
 
 test('only a gesture is reported to onMove', async () => {

@@ -70,6 +70,17 @@ test('watch reports undefined when positioning cannot start', async () => {
   expect(listener).toHaveBeenCalledWith(undefined);
 });
 
+test('watch reports undefined when positioning fails after it has started', () => {
+  ExpoLocation.watchPositionAsync.mockResolvedValue({ remove: jest.fn() });
+  const listener = jest.fn();
+  location.watch(listener);
+
+  const [[, , handleError]] = ExpoLocation.watchPositionAsync.mock.calls;
+  handleError('Cannot obtain current location');
+
+  expect(listener).toHaveBeenCalledWith(undefined);
+});
+
 test('unsubscribing before the watch has started still removes it', async () => {
   const subscription = { remove: jest.fn() };
   ExpoLocation.watchPositionAsync.mockResolvedValue(subscription);
