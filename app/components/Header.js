@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, space, TOUCH } from '../constants/theme';
+import { closeScreen } from '../utils/closeScreen';
 import { themedStyles } from './contexts/ThemeContext';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -30,9 +31,7 @@ export function Header({ title, subtitle, leading, actions, below }) {
   return (
     <View style={[styles.header, { paddingTop: top + space.md }]}>
       <View style={styles.bar}>
-        {isPushed && (
-          <IconButton icon="chevron-back" label="Back" onPress={() => navigation.isFocused() && navigation.goBack()} />
-        )}
+        {isPushed && <IconButton icon="chevron-back" label="Back" onPress={() => closeScreen(navigation)} />}
         {leading}
         <View style={styles.words}>
           <Text role="heading" variant={isPushed ? pushedVariant : 'title'} numberOfLines={1}>

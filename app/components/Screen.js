@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { space } from '../constants/theme';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
@@ -12,8 +12,10 @@ import { OfflineBanner } from './OfflineBanner';
  */
 export function Screen({ children, ...header }) {
   const styles = useStyles();
+  // KeyboardAvoidingView would miss a keyboard that is still open from the previous screen.
+  const paddingBottom = useKeyboardHeight();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <View style={[styles.screen, { paddingBottom }]}>
       {header.title !== undefined && (
         <>
           <Header {...header} />
@@ -21,7 +23,7 @@ export function Screen({ children, ...header }) {
         </>
       )}
       {children}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -1,13 +1,13 @@
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { corner, space, TOUCH } from '../constants/theme';
-import { themedStyles, useTheme } from './contexts/ThemeContext';
+import { themedStyles } from './contexts/ThemeContext';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { TextInput } from './TextInput';
 
 /** A search field for a header or a card. Its `label` is its placeholder too. */
 export function SearchBox({ label, value, onChangeText, style, ...input }) {
   const styles = useStyles();
-  const { colors, isNight } = useTheme();
 
   return (
     <View style={[styles.box, style]}>
@@ -16,8 +16,6 @@ export function SearchBox({ label, value, onChangeText, style, ...input }) {
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.faint}
-        keyboardAppearance={isNight ? 'dark' : 'light'}
         enterKeyHint="search"
         autoCorrect={false}
         autoCapitalize="none"
@@ -43,13 +41,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.line,
     backgroundColor: colors.well,
   },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH,
-    fontSize: 16,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: { flex: 1, minWidth: 0, minHeight: TOUCH },
 }));

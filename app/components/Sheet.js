@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, fixed, space } from '../constants/theme';
@@ -27,9 +28,11 @@ export function Sheet({ label, onClose, children }) {
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   // Growing by the keyboard's height lifts any field inside clear of it.
-  const paddingBottom = bottom + useKeyboardHeight() + space.lg;
+  const paddingBottom = Math.max(bottom, useKeyboardHeight()) + space.lg;
 
   useBackButton(inFront, onClose);
+  // The focused field is hidden when the sheet opens over it, and when another screen covers the sheet.
+  useEffect(() => Keyboard.dismiss(), [inFront]);
 
   return (
     <Portal>

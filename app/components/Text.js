@@ -1,5 +1,5 @@
 import { Text as PlainText } from 'react-native';
-import { typeScale } from '../constants/theme';
+import { MAX_FONT_SCALE, typeScale } from '../constants/theme';
 import { useTheme } from './contexts/ThemeContext';
 
 /**
@@ -12,7 +12,7 @@ export function Text({ variant = 'body', tone = 'text', centred, style, ...rest 
   const { colors } = useTheme();
   return (
     <PlainText
-      maxFontSizeMultiplier={variant === 'title' ? 1.4 : 2}
+      maxFontSizeMultiplier={variant === 'title' ? 1.4 : MAX_FONT_SCALE}
       style={[typeScale[variant], { color: colors[tone] ?? tone }, centred && { textAlign: 'center' }, style]}
       {...rest}
     />

@@ -2,13 +2,11 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { corner, space, TOUCH } from '../constants/theme';
+import { HEADER_HEIGHT } from '../constants/layout';
+import { corner, space } from '../constants/theme';
 import { themedStyles } from './contexts/ThemeContext';
 import { Icon } from './Icon';
 import { Text } from './Text';
-
-// Keeps the header's back button visible.
-const HEADER_CLEARANCE = TOUCH + 2 * space.md;
 
 function ToastCard({ message, detail, icon, tone, onPress }) {
   const styles = useStyles();
@@ -37,9 +35,9 @@ function ToastCard({ message, detail, icon, tone, onPress }) {
 
 const config = { pinfolk: ({ isVisible, props }) => (isVisible ? <ToastCard {...props} /> : null) };
 
-/** Where the messages of `utils/toast` appear. */
+/** Where the messages of `utils/toast` appear: below the header, so that its back button stays visible. */
 export function Toasts() {
-  return <Toast type="pinfolk" config={config} topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE} />;
+  return <Toast type="pinfolk" config={config} topOffset={useSafeAreaInsets().top + HEADER_HEIGHT} />;
 }
 
 const useStyles = themedStyles(({ floating }) => ({

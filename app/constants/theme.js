@@ -21,6 +21,9 @@ export const fixed = {
   scrim: 'rgba(4, 6, 12, 0.55)',
 };
 
+/** The largest factor by which the system's text size setting enlarges text. */
+export const MAX_FONT_SCALE = 2;
+
 export const typeScale = {
   title: { fontSize: 28, lineHeight: 34, fontWeight: '800', letterSpacing: -0.6 },
   heading: { fontSize: 21, lineHeight: 27, fontWeight: '800', letterSpacing: -0.4 },

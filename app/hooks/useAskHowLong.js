@@ -1,7 +1,7 @@
 import { mapFace } from '@pinfolk/common/mapFace';
 import { TIMER_HOURS } from '@pinfolk/common/schemas/profile';
 import { useDialog } from '../components/contexts/DialogContext';
-import { formatCount } from '../utils/format';
+import { formatCount, formatList } from '../utils/format';
 
 const DURATIONS = [
   ...TIMER_HOURS.map((hours) => ({ label: `For ${formatCount(hours, 'hour')}`, value: hours })),
@@ -21,7 +21,7 @@ function describeFace(profile) {
   const shown = Object.keys(FIELD_NAMES).filter((field) => field in face);
   if (shown.length === 0) return `your handle, ${face.handle}, and nothing else about you`;
   const names = ['handle', ...shown.map((field) => FIELD_NAMES[field])];
-  return `your ${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
+  return `your ${formatList(names)}`;
 }
 
 /**

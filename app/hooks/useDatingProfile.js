@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../components/contexts/SessionContext';
+import { fetchOptional } from '../services/apiReads';
 import { DECK_KEY } from './useDeck';
 
 const PROFILE_KEY = ['datingProfile'];
@@ -9,7 +10,7 @@ export function useDatingProfile(queryOptions) {
   const api = useApi();
   return useQuery({
     queryKey: PROFILE_KEY,
-    queryFn: () => api.get('/dating/profile').catch((error) => (error.status === 404 ? null : Promise.reject(error))),
+    queryFn: () => fetchOptional(api, '/dating/profile'),
     ...queryOptions,
   });
 }

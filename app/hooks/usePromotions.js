@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../components/contexts/SessionContext';
+import { fetchOptional } from '../services/apiReads';
 import { useLayerQuery } from './useLayerQuery';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -21,17 +22,8 @@ export const useNearbyPromotions = ({ cell, radiusKm, enabled = true }) =>
 export function useOwnPromotion() {
   const api = useApi();
 
-  async function fetchOwnPromotion() {
-    try {
-      return await api.get('/me/promotion');
-    } catch (error) {
-      if (error.status === 404) return null;
-      throw error;
-    }
-  }
-
   // Uncached once the editor closes, so that the form never starts from a promotion that has since ended.
-  return useQuery({ queryKey: OWN, queryFn: fetchOwnPromotion, gcTime: 0 });
+  return useQuery({ queryKey: OWN, queryFn: () => fetchOptional(api, '/me/promotion'), gcTime: 0 });
 }
 
 export function useEditPromotion() {

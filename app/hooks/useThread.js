@@ -1,22 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../components/contexts/SessionContext';
+import { fetchAllPages } from '../services/apiReads';
 import { patchQuery } from '../services/queryUpdates';
 import { addMessages, getCatchUpSeq } from '../utils/thread';
 
 export const getThreadKey = (conversationId) => ['threads', conversationId];
 
-const fetchPage = (api, conversationId, params) => api.get(`/conversations/${conversationId}/messages`, params);
-
-async function fetchMessagesSince(api, conversationId, since) {
-  const messages = [];
-  let cursor;
-  do {
-    const page = await fetchPage(api, conversationId, { since, cursor });
-    messages.push(...page.items);
-    cursor = page.next;
-  } while (cursor);
-  return messages;
-}
+const getMessagesPath = (conversationId) => `/conversations/${conversationId}/messages`;
 
 /** Returns the query of a `Thread`. The first fetch loads the latest page, and each refetch catches up by `since`. */
 export function useThread(conversationId) {
@@ -27,10 +17,10 @@ export function useThread(conversationId) {
   async function fetchThread() {
     const cachedThread = queryClient.getQueryData(queryKey);
     if (!cachedThread) {
-      const { items, next } = await fetchPage(api, conversationId);
+      const { items, next } = await api.get(getMessagesPath(conversationId));
       return { messages: items, olderCursor: next };
     }
-    const messages = await fetchMessagesSince(api, conversationId, getCatchUpSeq(cachedThread));
+    const messages = await fetchAllPages(api, getMessagesPath(conversationId), { since: getCatchUpSeq(cachedThread) });
     // Reads the cache again, because socket events may have updated it during the fetch.
     return addMessages(queryClient.getQueryData(queryKey), messages);
   }
@@ -44,7 +34,7 @@ export function useLoadOlderMessages(conversationId) {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (cursor) => fetchPage(api, conversationId, { cursor }),
+    mutationFn: (cursor) => api.get(getMessagesPath(conversationId), { cursor }),
     onSuccess({ items, next }) {
       const prependPage = (thread) => ({ ...addMessages(thread, items), olderCursor: next });
       patchQuery(queryClient, getThreadKey(conversationId), prependPage);

@@ -1,29 +1,19 @@
 import { MINUTE } from '@pinfolk/common/time';
 import { useQuery } from '@tanstack/react-query';
 import { useApi } from '../components/contexts/SessionContext';
+import { fetchAllPages } from '../services/apiReads';
 import { KEPT_OFFLINE } from '../services/queryCache';
 import { usePagedQuery } from './usePagedQuery';
 import { useRefresh } from './useRefresh';
 
 const UPCOMING = ['tickets', 'upcoming'];
 
-async function fetchEveryUpcoming(api) {
-  const tickets = [];
-  let cursor;
-  do {
-    const page = await api.get('/tickets', { when: 'upcoming', cursor });
-    tickets.push(...page.items);
-    cursor = page.next;
-  } while (cursor);
-  return tickets;
-}
-
 /** Every ticket to an event that has not ended, soonest first. All are kept on the phone, for a door with no signal. */
 export function useTickets(options) {
   const api = useApi();
   return useQuery({
     queryKey: UPCOMING,
-    queryFn: () => fetchEveryUpcoming(api),
+    queryFn: () => fetchAllPages(api, '/tickets', { when: 'upcoming' }),
     refetchInterval: 5 * MINUTE,
     ...KEPT_OFFLINE,
     ...options,

@@ -24,7 +24,12 @@ const Stack = createNativeStackNavigator();
  */
 export function ScreenStack({ screens, children, ...container }) {
   const { colors, isNight } = useTheme();
-  const animation = useReducedMotion() ? 'none' : 'default';
+  const screenOptions = {
+    headerShown: false,
+    animation: useReducedMotion() ? 'none' : 'default',
+    // Since iOS 26 a back swipe can start anywhere by default, which would capture drags on maps and photos.
+    fullScreenGestureEnabled: false,
+  };
   const theme = useMemo(
     () => ({ ...DefaultTheme, dark: isNight, colors: { ...DefaultTheme.colors, background: colors.background } }),
     [colors, isNight],
@@ -33,7 +38,7 @@ export function ScreenStack({ screens, children, ...container }) {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }} {...container}>
       <PortalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false, animation }} screenLayout={withCrashBoundary}>
+        <Stack.Navigator screenOptions={screenOptions} screenLayout={withCrashBoundary}>
           {screens.map(({ name, component, options }) => (
             <Stack.Screen key={name} name={name} component={component} options={options} />
           ))}

@@ -1,12 +1,12 @@
 import { DAY } from '@pinfolk/common/time';
 import { formatZoneName } from '@pinfolk/common/timeZones';
 import { serverNow } from '../services/serverTime';
+import { SHORT_DAY_FORMAT, TIME_FORMAT } from './format';
 import { addToWallClock, createWallClockFormatter, getDeviceWallClock } from './wallClock';
 
 // The server converts zones and sends `startLocal` and `endLocal`. This module only formats those wall-clock times.
 
-const LONG_DAY = { weekday: 'long', day: 'numeric', month: 'long' };
-const SHORT_DAY = { weekday: 'short', day: 'numeric', month: 'short' };
+const LONG_DAY_FORMAT = { weekday: 'long', day: 'numeric', month: 'long' };
 
 /** Returns a formatter that adds the year to `options` only for a date outside the current year. */
 function createDayFormatter(options) {
@@ -18,13 +18,13 @@ function createDayFormatter(options) {
   };
 }
 
-const formatLongDay = createDayFormatter(LONG_DAY);
-const formatClockTime = createWallClockFormatter({ hour: 'numeric', minute: '2-digit' });
+const formatLongDay = createDayFormatter(LONG_DAY_FORMAT);
+const formatClockTime = createWallClockFormatter(TIME_FORMAT);
 const formatWeekday = createWallClockFormatter({ weekday: 'short' });
 const formatMonthDay = createWallClockFormatter({ day: 'numeric', month: 'short' });
 
 /** Returns "Fri, Jan 15". */
-export const formatShortDay = createDayFormatter(SHORT_DAY);
+export const formatShortDay = createDayFormatter(SHORT_DAY_FORMAT);
 
 /** Returns "Fri, Jan 15 · 8:00 PM". */
 export const formatDayAndTime = (wallClock) => `${formatShortDay(wallClock)} · ${formatClockTime(wallClock)}`;

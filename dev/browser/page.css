@@ -170,3 +170,8 @@
 textarea {
   field-sizing: content;
 }
+
+/* A phone draws no focus ring around a text input. */
+:is(input, textarea):not(.panel *) {
+  outline: none;
+}

@@ -12,6 +12,7 @@ import { findQuietPlace } from '../../utils/quietPlaces';
 /**
  * @typedef {object} LocationState
  * @property {'starting' | 'undetermined' | 'denied' | 'finding' | 'found'} status
+ * @property {boolean} needsPermission `status` is 'undetermined' or 'denied'.
  * @property {Position} [cell] The position to send in requests: the cell of `place` if set, otherwise `ownCell`.
  * @property {Position} [ownCell] The member's 100 m cell, or their 1 km cell if `isRough`.
  * @property {Position} [pinCell] `ownCell`, while it may be published as the member's presence.
@@ -62,6 +63,7 @@ export function LocationProvider({ children }) {
 
   const locationState = {
     status,
+    needsPermission: lacksPermission(status),
     cell: place ? snapToCell(place) : ownCell,
     ownCell,
     pinCell: onMap && isFresh && !quietPlace ? ownCell : undefined,

@@ -1,11 +1,11 @@
 import { countCharacters } from '@pinfolk/common/schemas/fields';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { TextInput } from 'react-native';
 import { corner, space } from '../../constants/theme';
 import { formatNumber } from '../../utils/format';
-import { themedStyles, useTheme } from '../contexts/ThemeContext';
+import { themedStyles } from '../contexts/ThemeContext';
 import { Text } from '../Text';
+import { TextInput } from '../TextInput';
 import { FieldFrame } from './FieldFrame';
 
 function Counter({ text, limit }) {
@@ -29,7 +29,6 @@ function Counter({ text, limit }) {
  */
 export function TextField({ control, name, label, labelHidden, hint, limit, style, inputStyle, ...input }) {
   const styles = useStyles();
-  const { colors, isNight } = useTheme();
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   const [focused, setFocused] = useState(false);
@@ -48,14 +47,14 @@ export function TextField({ control, name, label, labelHidden, hint, limit, styl
         ref={ref}
         aria-label={label}
         value={text}
+        // iOS scrolls a form to a focused multiline input only if the input does not scroll by itself.
+        scrollEnabled={false}
         onChangeText={onChange}
         onFocus={() => setFocused(true)}
         onBlur={() => {
           setFocused(false);
           onBlur();
         }}
-        placeholderTextColor={colors.faint}
-        keyboardAppearance={isNight ? 'dark' : 'light'}
         style={[
           styles.input,
           input.multiline && styles.tall,
@@ -78,10 +77,6 @@ const useStyles = themedStyles(({ colors }) => ({
     borderWidth: 1.5,
     borderColor: colors.line,
     backgroundColor: colors.well,
-    color: colors.text,
-    fontSize: 16,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   tall: { minHeight: 88, textAlignVertical: 'top' },
   focused: { borderColor: colors.accentText },

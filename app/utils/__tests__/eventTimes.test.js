@@ -2,6 +2,8 @@ import { setServerTime } from '../../services/serverTime';
 import { formatEventHours, formatPinLabel } from '../eventTimes';
 import { getDeviceWallClock } from '../wallClock';
 
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: true }] }));
+
 // The zone is at UTC-09:30, an offset that no other zone has.
 const EVENT = {
   tz: 'Pacific/Marquesas',
@@ -12,7 +14,7 @@ const EVENT = {
 };
 
 const formatStart = (options) => new Date(2027, 0, 15, 20, 15).toLocaleString(undefined, options);
-const START_TIME = formatStart({ hour: 'numeric', minute: '2-digit' });
+const START_TIME = formatStart({ hour: 'numeric', minute: '2-digit', hourCycle: 'h23' });
 
 test('the hours are shown in the zone of the event', () => {
   expect(formatEventHours(EVENT)).toContain(`${START_TIME} to`);

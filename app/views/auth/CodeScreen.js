@@ -7,6 +7,7 @@ import { space } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSignIn } from '../../hooks/useSignIn';
+import { closeScreen } from '../../utils/closeScreen';
 import { showToast } from '../../utils/toast';
 import { SkyScreen } from './SkyScreen';
 
@@ -42,6 +43,7 @@ export function CodeScreen({ navigation, route }) {
         label={`${CODE_DIGITS}-digit code`}
         inputMode="numeric"
         autoComplete="one-time-code"
+        maxFontSizeMultiplier={1.4}
         autoFocus
         onChangeText={type}
         onSubmitEditing={() => signIn()}
@@ -49,7 +51,7 @@ export function CodeScreen({ navigation, route }) {
       />
       <Button sends label="Sign in" busy={signingIn} onPress={signIn} />
       <View style={styles.otherWays}>
-        <Button small kind="plain" icon="chevron-back" label="Back" onPress={navigation.goBack} />
+        <Button small kind="plain" icon="chevron-back" label="Back" onPress={() => closeScreen(navigation)} />
         <Button small sends kind="plain" icon="refresh" label="Send a new code" onPress={resend} />
       </View>
     </SkyScreen>

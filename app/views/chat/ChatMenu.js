@@ -6,6 +6,7 @@ import { useDialog } from '../../components/contexts/DialogContext';
 import { Sheet } from '../../components/Sheet';
 import { useChatRefresh } from '../../hooks/useChatRefresh';
 import { useUnmatch } from '../../hooks/useMatches';
+import { closeScreen } from '../../utils/closeScreen';
 import { PeerCard } from './PeerCard';
 import { RevealSection } from './RevealSection';
 
@@ -27,7 +28,7 @@ export function ChatMenu({ conversation, onClose }) {
     });
     if (!isConfirmed) return;
     await unmatch(id);
-    navigation.goBack();
+    closeScreen(navigation);
     await refreshChats();
   }
 
@@ -43,7 +44,7 @@ export function ChatMenu({ conversation, onClose }) {
         face={peer}
         source={source}
         reportTarget={{ kind: 'chat', targetId: id }}
-        onBlocked={navigation.goBack}
+        onBlocked={() => closeScreen(navigation)}
       />
     </Sheet>
   );

@@ -1,7 +1,6 @@
 import { getFaceName } from '@pinfolk/common/faces';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -44,10 +43,7 @@ function Chat({ conversationId }) {
   const [isMenuOpen, setMenuOpen] = useState(false);
   const conversation = conversationQuery.data;
 
-  function openMenu() {
-    Keyboard.dismiss();
-    setMenuOpen(true);
-  }
+  const openMenu = () => setMenuOpen(true);
 
   const hasEnded = [conversationQuery, threadQuery].some((query) => query.error?.status === 404);
   if (hasEnded) return <EndedChat conversationId={conversationId} />;

@@ -2,11 +2,12 @@ import { LIMITS } from '@pinfolk/common/limits';
 import { messageBody } from '@pinfolk/common/schemas/chat';
 import { countCharacters } from '@pinfolk/common/schemas/fields';
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
-import { themedStyles, useTheme } from '../../components/contexts/ThemeContext';
+import { View } from 'react-native';
+import { themedStyles } from '../../components/contexts/ThemeContext';
 import { IconButton } from '../../components/IconButton';
 import { Footer } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { TextInput } from '../../components/TextInput';
 import { corner, space, TOUCH } from '../../constants/theme';
 import { useStored } from '../../hooks/useStored';
 import { formatNumber } from '../../utils/format';
@@ -27,7 +28,6 @@ function useDraft(conversationId) {
 /** @param {{ conversationId: string, onSend: (body: string) => void }} props */
 export function Composer({ conversationId, onSend }) {
   const styles = useStyles();
-  const { colors, isNight } = useTheme();
   const [text, setText] = useDraft(conversationId);
   const { data: body, error } = messageBody.safeParse(text);
 
@@ -50,8 +50,6 @@ export function Composer({ conversationId, onSend }) {
           placeholder="Message"
           value={text}
           onChangeText={setText}
-          placeholderTextColor={colors.faint}
-          keyboardAppearance={isNight ? 'dark' : 'light'}
           style={styles.input}
         />
         <IconButton sends kind="primary" icon="arrow-up" label="Send" disabled={!body} onPress={handleSend} />
@@ -70,9 +68,5 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingVertical: space.md,
     borderRadius: corner.lg,
     backgroundColor: colors.well,
-    color: colors.text,
-    fontSize: 16,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 }));

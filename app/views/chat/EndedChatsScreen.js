@@ -6,6 +6,7 @@ import { QueryList } from '../../components/QueryList';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useEndedConversations } from '../../hooks/useConversations';
+import { closeScreen } from '../../utils/closeScreen';
 import { formatDay } from '../../utils/format';
 import { formatPreview, SOURCE_LABELS } from './formatting';
 
@@ -38,7 +39,7 @@ export function EndedChatsScreen({ navigation }) {
           <EmptyState
             icon="archive"
             title="No ended chats"
-            action={{ label: 'Back to chats', onPress: navigation.goBack }}
+            action={{ label: 'Back to chats', onPress: () => closeScreen(navigation) }}
           />
         }
       />

@@ -3,9 +3,9 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { BlockReportButtons } from '../../components/BlockReportButtons';
-import { Chip, Chips } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryList } from '../../components/QueryList';
+import { RadioChips } from '../../components/RadioChips';
 import { Sheet } from '../../components/Sheet';
 import { space } from '../../constants/theme';
 import { useRequests } from '../../hooks/useRequests';
@@ -13,15 +13,14 @@ import { openTab } from '../../utils/openTab';
 import { PeerCard } from './PeerCard';
 import { RequestCard } from './RequestCard';
 
-const DIRECTIONS = {
-  incoming: {
-    label: 'Incoming',
-    emptyState: { icon: 'mail', title: 'No requests waiting', message: 'Nobody can message you until you accept.' },
-  },
-  outgoing: {
-    label: 'Outgoing',
-    emptyState: { icon: 'paper-plane', title: 'No requests sent', message: 'A request waits here for up to 7 days.' },
-  },
+const DIRECTION_OPTIONS = [
+  { value: 'incoming', label: 'Incoming' },
+  { value: 'outgoing', label: 'Outgoing' },
+];
+
+const EMPTY_STATES = {
+  incoming: { icon: 'mail', title: 'No requests waiting', message: 'Nobody can message you until you accept.' },
+  outgoing: { icon: 'paper-plane', title: 'No requests sent', message: 'A request waits here for up to 7 days.' },
 };
 
 function RequestSheet({ request, onClose }) {
@@ -47,21 +46,17 @@ export function RequestList() {
 
   return (
     <>
-      <Chips role="radiogroup" aria-label="Requests" style={styles.directions}>
-        {Object.entries(DIRECTIONS).map(([value, { label }]) => (
-          <Chip
-            key={value}
-            role="radio"
-            label={label}
-            selected={value === direction}
-            onPress={() => setDirection(value)}
-          />
-        ))}
-      </Chips>
+      <RadioChips
+        label="Requests"
+        options={DIRECTION_OPTIONS}
+        value={direction}
+        onChange={setDirection}
+        style={styles.directions}
+      />
       <QueryList
         query={query}
         renderItem={({ item }) => <RequestCard request={item} onOpenProfile={() => setSelectedRequest(item)} />}
-        empty={<EmptyState {...DIRECTIONS[direction].emptyState} action={emptyAction} />}
+        empty={<EmptyState {...EMPTY_STATES[direction]} action={emptyAction} />}
       />
       {selectedRequest && <RequestSheet request={selectedRequest} onClose={() => setSelectedRequest(null)} />}
     </>

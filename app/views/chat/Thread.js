@@ -23,6 +23,11 @@ export function Thread({ conversation, thread }) {
     setScrolledBack(distanceToEnd > layoutMeasurement.height * AUTOSCROLL_THRESHOLD);
   }
 
+  // The keyboard shrinks the list, which would otherwise keep its offset and hide the latest messages.
+  function handleResize() {
+    if (!isScrolledBack) listRef.current.getNativeScrollRef().scrollToEnd({ animated: false });
+  }
+
   function handleSend(body) {
     scrollToLatest();
     sendMessage({ conversationId: conversation.id, body });
@@ -30,7 +35,7 @@ export function Thread({ conversation, thread }) {
 
   return (
     <>
-      <View style={styles.messages}>
+      <View onLayout={handleResize} style={styles.messages}>
         <MessageList ref={listRef} conversation={conversation} thread={thread} onScroll={handleScroll} />
         {isScrolledBack && (
           <IconButton

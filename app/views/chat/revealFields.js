@@ -1,3 +1,5 @@
+import { formatList } from '../../utils/format';
+
 /** The profile fields that a member can reveal in a map chat. `flag` is the key in the API's `reveal` object. */
 export const REVEAL_FIELDS = [
   {
@@ -33,6 +35,5 @@ export const REVEAL_FIELDS = [
 /** Returns the revealed fields as a phrase, such as "name, photo and bio", or '' when there are none. */
 export function formatRevealedFields(reveal) {
   const nouns = REVEAL_FIELDS.filter(({ flag }) => reveal[flag]).map(({ noun }) => noun);
-  if (nouns.length <= 2) return nouns.join(' and ');
-  return `${nouns.slice(0, -1).join(', ')} and ${nouns.at(-1)}`;
+  return formatList(nouns);
 }

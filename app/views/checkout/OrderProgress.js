@@ -6,6 +6,7 @@ import { Body, Footer } from '../../components/Screen';
 import { useNow } from '../../hooks/useNow';
 import { useLiveOrder } from '../../hooks/useOrders';
 import { useRefresh } from '../../hooks/useRefresh';
+import { closeScreen } from '../../utils/closeScreen';
 import { openTab } from '../../utils/openTab';
 import { showToast } from '../../utils/toast';
 import { HoldCountdown } from './HoldCountdown';
@@ -64,7 +65,7 @@ export function OrderProgress({ event, initialOrder, activity, onPay, onEdit }) 
       )}
       {stage === 'processing' && (
         <Footer>
-          <Button kind="soft" label="Back to the event" onPress={navigation.goBack} />
+          <Button kind="soft" label="Back to the event" onPress={() => closeScreen(navigation)} />
         </Footer>
       )}
       {['expired', 'processingLate', 'refunding', 'refunded'].includes(stage) && (

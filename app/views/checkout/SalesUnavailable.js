@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { EmptyState } from '../../components/EmptyState';
 import { Body } from '../../components/Screen';
+import { closeScreen } from '../../utils/closeScreen';
 
 const EXPLANATIONS = {
   cancelled: { icon: 'close-circle', title: 'Event cancelled', message: 'The organiser has called this event off.' },
@@ -25,7 +26,7 @@ function getReason(event, lines) {
  */
 export function SalesUnavailable({ event, lines }) {
   const navigation = useNavigation();
-  const action = { label: 'Back to the event', kind: 'soft', onPress: navigation.goBack };
+  const action = { label: 'Back to the event', kind: 'soft', onPress: () => closeScreen(navigation) };
   return (
     <Body>
       <EmptyState {...EXPLANATIONS[getReason(event, lines)]} action={action} />

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { QueryList } from '../../components/QueryList';
@@ -8,6 +7,7 @@ import { SearchBox } from '../../components/SearchBox';
 import { Segmented } from '../../components/Segmented';
 import { useAttendees, useExportAttendees } from '../../hooks/useDashboard';
 import { useDebounced } from '../../hooks/useDebounced';
+import { closeScreen } from '../../utils/closeScreen';
 import { GuestCard } from '../door/GuestCard';
 import { AttendeeSheet } from './AttendeeSheet';
 
@@ -31,11 +31,6 @@ export function AttendeesScreen({ navigation, route }) {
   // A check-in or a refund can take the selected ticket out of a filtered list, which closes its sheet for good.
   if (selectedId && !selectedAttendee) setSelectedId(undefined);
 
-  function selectAttendee({ id }) {
-    Keyboard.dismiss();
-    setSelectedId(id);
-  }
-
   function clearFilters() {
     setTypedText('');
     setStatus(undefined);
@@ -48,7 +43,7 @@ export function AttendeesScreen({ navigation, route }) {
           icon: 'people',
           title: 'No attendees yet',
           message: 'Share your event, and each ticket will appear here.',
-          action: { label: 'Back to the dashboard', onPress: navigation.goBack },
+          action: { label: 'Back to the dashboard', onPress: () => closeScreen(navigation) },
         };
 
   return (
@@ -66,7 +61,7 @@ export function AttendeesScreen({ navigation, route }) {
         query={query}
         role="group"
         aria-label="Attendee list"
-        renderItem={({ item }) => <GuestCard guest={item} onPress={() => selectAttendee(item)} />}
+        renderItem={({ item }) => <GuestCard guest={item} onPress={() => setSelectedId(item.id)} />}
         empty={<EmptyState {...emptyState} />}
       />
       {selectedAttendee && (

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { useServices } from '../../components/contexts/ServicesContext';
-import { IconButton } from '../../components/IconButton';
 import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { Body, Footer, Screen } from '../../components/Screen';
+import { ShareEventButton } from '../../components/ShareEventButton';
 import { space } from '../../constants/theme';
 import { useEventStats } from '../../hooks/useDashboard';
 import { useEvent } from '../../hooks/useEvents';
@@ -44,19 +43,17 @@ function Figures({ stats, status }) {
 /** Opened with `{ eventId }`, by the organiser. The scanner stays reachable when the figures cannot load. */
 export function DashboardScreen({ navigation, route }) {
   const { eventId } = route.params;
-  const { share } = useServices();
   const event = useEvent(eventId).data;
   const statsQuery = useEventStats(eventId);
   const status = event?.status;
 
-  const shareEvent = () => share.shareLink({ title: event.title, url: event.shareUrl });
   const openScreen = (name) => navigation.navigate(name, { eventId });
 
   return (
     <Screen
       title={event?.title ?? 'Dashboard'}
       subtitle={event && formatEventStart(event)}
-      actions={status === 'published' && <IconButton icon="share-outline" label="Share" onPress={shareEvent} />}
+      actions={event && <ShareEventButton event={event} />}
     >
       <Body>
         <Loaded query={statsQuery}>{(stats) => <Figures stats={stats} status={status} />}</Loaded>

@@ -2,14 +2,14 @@ import { View } from 'react-native';
 import { themedStyles } from '../../components/contexts/ThemeContext';
 import { Text } from '../../components/Text';
 import { space } from '../../constants/theme';
-import { formatCount } from '../../utils/format';
+import { formatCount, HOUR_FORMAT } from '../../utils/format';
 import { createWallClockFormatter } from '../../utils/wallClock';
 import { StatCard } from './StatCards';
 
 const formatDayAndMonth = createWallClockFormatter({ day: 'numeric', month: 'short' });
 
 const BUCKET_FORMATTERS = {
-  hour: createWallClockFormatter({ hour: 'numeric' }),
+  hour: createWallClockFormatter(HOUR_FORMAT),
   day: formatDayAndMonth,
   week: formatDayAndMonth,
   month: createWallClockFormatter({ month: 'short', year: 'numeric' }),

@@ -9,6 +9,7 @@ import { Sky } from '../../components/Sky';
 import { Text } from '../../components/Text';
 import { corner, fixed, space } from '../../constants/theme';
 import { useDatingProfile } from '../../hooks/useDatingProfile';
+import { closeScreen } from '../../utils/closeScreen';
 import { DatingPhoto } from './DatingPhoto';
 import { HeartBadge } from './HeartBadge';
 
@@ -66,7 +67,7 @@ export function MatchScreen({ navigation, route }) {
         </View>
         <View style={styles.actions}>
           <Button icon="chatbubble" label="Say hello" onPress={() => navigation.replace('Chat', { conversationId })} />
-          <Button kind="plain" label="Not now" onPress={() => navigation.isFocused() && navigation.goBack()} />
+          <Button kind="plain" label="Not now" onPress={() => closeScreen(navigation)} />
         </View>
       </Body>
     </Screen>

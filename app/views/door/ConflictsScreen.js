@@ -7,6 +7,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useConflicts } from '../../hooks/useDoor';
 import { useMe } from '../../hooks/useMe';
+import { closeScreen } from '../../utils/closeScreen';
 import { formatTimeAndDay } from './formatDoorTimes';
 
 function ConflictCard({ conflict }) {
@@ -55,7 +56,7 @@ export function ConflictsScreen({ navigation, route }) {
             icon="checkmark-done"
             title="No conflicts"
             message="No ticket has been let in twice, or after it was cancelled."
-            action={{ label: 'Go back', onPress: navigation.goBack }}
+            action={{ label: 'Go back', onPress: () => closeScreen(navigation) }}
           />
         }
       />

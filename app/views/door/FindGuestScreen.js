@@ -7,6 +7,7 @@ import { SearchBox } from '../../components/SearchBox';
 import { useOnline } from '../../hooks/useConnection';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useGuestSearch } from '../../hooks/useDoor';
+import { closeScreen } from '../../utils/closeScreen';
 import { CheckInButton } from './CheckInButton';
 import { GuestCard } from './GuestCard';
 
@@ -71,7 +72,7 @@ export function FindGuestScreen({ navigation, route }) {
       below={<SearchBox autoFocus label="Name, handle or reference" value={typedText} onChangeText={setTypedText} />}
     >
       <Body>
-        <SearchResults eventId={route.params.eventId} searchText={searchText} onLeave={navigation.goBack} />
+        <SearchResults eventId={route.params.eventId} searchText={searchText} onLeave={() => closeScreen(navigation)} />
       </Body>
     </Screen>
   );

@@ -11,6 +11,7 @@ import { useOnline } from '../../hooks/useConnection';
 import { useDoorCounts } from '../../hooks/useDoor';
 import { useScanner } from '../../hooks/useScanner';
 import { isAccessLost } from '../../services/door/sync';
+import { closeScreen } from '../../utils/closeScreen';
 import { formatNumber } from '../../utils/format';
 import { showToast } from '../../utils/toast';
 import { ManualEntryFooter } from './ManualEntryFooter';
@@ -107,7 +108,7 @@ export function ScannerScreen({ navigation, route }) {
           icon="key"
           title="You cannot scan this event"
           message="Ask the organiser for a new invitation."
-          action={{ label: 'Go back', onPress: navigation.goBack }}
+          action={{ label: 'Go back', onPress: () => closeScreen(navigation) }}
         />
       </Body>
     </Screen>

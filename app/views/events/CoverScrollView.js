@@ -3,23 +3,17 @@ import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useServices } from '../../components/contexts/ServicesContext';
 import { themedStyles } from '../../components/contexts/ThemeContext';
 import { EventCover } from '../../components/EventCover';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { Body } from '../../components/Screen';
-import { corner, space, TOUCH } from '../../constants/theme';
+import { ShareEventButton } from '../../components/ShareEventButton';
+import { HEADER_HEIGHT } from '../../constants/layout';
+import { corner, space } from '../../constants/theme';
+import { closeScreen } from '../../utils/closeScreen';
 
 const COVER_WINDOW_FRACTION = 0.26;
-const HEADER_HEIGHT = TOUCH + 2 * space.md;
-
-function ShareButton({ event, kind }) {
-  const { share } = useServices();
-  if (event.status !== 'published') return null;
-  const shareEvent = () => share.shareLink({ title: event.title, url: event.shareUrl });
-  return <IconButton kind={kind} icon="share-outline" label="Share" onPress={shareEvent} />;
-}
 
 function CoverButtons({ event }) {
   const styles = useStyles();
@@ -30,13 +24,8 @@ function CoverButtons({ event }) {
   return (
     <View style={[styles.coverButtons, { paddingTop: top + space.md }]}>
       {isFocused && <StatusBar style="light" />}
-      <IconButton
-        kind="floating"
-        icon="chevron-back"
-        label="Back"
-        onPress={() => navigation.isFocused() && navigation.goBack()}
-      />
-      <ShareButton event={event} kind="floating" />
+      <IconButton kind="floating" icon="chevron-back" label="Back" onPress={() => closeScreen(navigation)} />
+      <ShareEventButton event={event} kind="floating" />
     </View>
   );
 }
@@ -54,7 +43,7 @@ export function CoverScrollView({ event, children }) {
     <>
       <View style={styles.overlay}>
         {isPastCover ? (
-          <Header title={event.title} actions={<ShareButton event={event} />} />
+          <Header title={event.title} actions={<ShareEventButton event={event} />} />
         ) : (
           <CoverButtons event={event} />
         )}

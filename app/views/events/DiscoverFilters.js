@@ -4,6 +4,7 @@ import { Chip, Chips } from '../../components/Chip';
 import { useDialog } from '../../components/contexts/DialogContext';
 import { useTheme } from '../../components/contexts/ThemeContext';
 import { InlineDatePicker } from '../../components/InlineDatePicker';
+import { RadioChips } from '../../components/RadioChips';
 import { SearchBox } from '../../components/SearchBox';
 import { space } from '../../constants/theme';
 import { serverNow } from '../../services/serverTime';
@@ -11,7 +12,10 @@ import { formatShortDay } from '../../utils/eventTimes';
 import { getDeviceDate } from '../../utils/wallClock';
 import { DATE_FILTER_LABELS } from './dateFilters';
 
-const WHERE_LABELS = { nearby: 'Nearby', online: 'Online' };
+const WHERE_OPTIONS = [
+  { value: 'nearby', label: 'Nearby' },
+  { value: 'online', label: 'Online' },
+];
 
 const DATE_QUESTION = {
   title: 'When?',
@@ -47,17 +51,12 @@ export function DiscoverFilters({ filters, onChange }) {
         style={{ backgroundColor: colors.card }}
       />
       <Chips style={styles.chips}>
-        <Chips role="radiogroup" aria-label="Where">
-          {Object.entries(WHERE_LABELS).map(([where, label]) => (
-            <Chip
-              key={where}
-              role="radio"
-              label={label}
-              selected={where === filters.where}
-              onPress={() => onChange({ where })}
-            />
-          ))}
-        </Chips>
+        <RadioChips
+          label="Where"
+          options={WHERE_OPTIONS}
+          value={filters.where}
+          onChange={(where) => onChange({ where })}
+        />
         <Chip icon="calendar" label={presetLabel ?? formatShortDay(filters.date)} onPress={chooseDate} />
       </Chips>
       {isPickingDate && (

@@ -4,24 +4,12 @@ import { useLocation } from '../../components/contexts/LocationContext';
 import { EmptyState } from '../../components/EmptyState';
 import { Row } from '../../components/Row';
 import { Body } from '../../components/Screen';
-import { usePickPlace } from '../../hooks/usePickPlace';
-
-/** Returns a function that opens the place picker, and centres Discover and the map on the chosen place. */
-function useSearchPlace() {
-  const { showPlace } = useLocation();
-  const pickPlace = usePickPlace();
-
-  return async function searchPlace() {
-    const place = await pickPlace({ title: 'Search a place' });
-    if (place) await showPlace(place);
-  };
-}
+import { useSearchPlace } from '../../hooks/useSearchPlace';
 
 /** Replaces the nearby results while there is neither a position nor a searched place. */
 export function LocationPrompt() {
-  const { status, requestPermission } = useLocation();
+  const { needsPermission, requestPermission } = useLocation();
   const searchPlace = useSearchPlace();
-  const needsPermission = status === 'undetermined' || status === 'denied';
 
   return (
     <Body>

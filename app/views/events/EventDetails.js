@@ -9,6 +9,7 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useEventTickets } from '../../hooks/useEventTickets';
+import { GuestListRow } from '../guests/GuestListRow';
 import { TicketTypeList } from './TicketTypeList';
 
 const STATUS_NOTICES = {
@@ -32,12 +33,7 @@ function HolderRows({ event }) {
         subtitle={tickets.length === 1 ? 'Show your ticket' : `Show your ${tickets.length} tickets`}
         onPress={() => navigation.navigate('Ticket', { ticketId: tickets[0].id })}
       />
-      <Row
-        icon="people"
-        title="Who's going"
-        subtitle="Meet other guests, if you choose to"
-        onPress={() => navigation.navigate('Guests', { eventId: event.id })}
-      />
+      <GuestListRow eventId={event.id} />
     </RowsCard>
   );
 }

@@ -3,6 +3,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useGuestListActions, useGuestStatus } from '../../hooks/useGuests';
+import { closeScreen } from '../../utils/closeScreen';
 import { formatCount } from '../../utils/format';
 import { GuestList } from './GuestList';
 import { JoinPrompt } from './JoinPrompt';
@@ -21,7 +22,12 @@ export function GuestsScreen({ navigation, route }) {
   function renderContent({ membership, guestCount }) {
     if (membership === 'joined') return <GuestList eventId={eventId} />;
     if (membership === 'can_join') return <JoinPrompt eventId={eventId} guestCount={guestCount} />;
-    return <EmptyState {...UNAVAILABLE_STATES[membership]} action={{ label: 'Go back', onPress: navigation.goBack }} />;
+    return (
+      <EmptyState
+        {...UNAVAILABLE_STATES[membership]}
+        action={{ label: 'Go back', onPress: () => closeScreen(navigation) }}
+      />
+    );
   }
 
   return (

@@ -1,15 +1,11 @@
 import { CURRENCIES } from '@pinfolk/common/money';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { PickerField } from '../../components/form/PickerField';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
+import { RadioRow } from '../../components/RadioRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-
-const SELECTED_ICON = { name: 'radio-button-on', tone: 'accentText' };
-const UNSELECTED_ICON = { name: 'radio-button-off', tone: 'track' };
 
 function CurrencySheet({ selectedCode, onSelect, onClose }) {
   return (
@@ -20,13 +16,11 @@ function CurrencySheet({ selectedCode, onSelect, onClose }) {
       <Text tone="muted">Tickets are paid for through PayPal, so the price must be in one of these.</Text>
       <View role="radiogroup" aria-label="Currency">
         {Object.entries(CURRENCIES).map(([code, { name }]) => (
-          <Row
+          <RadioRow
             key={code}
-            role="radio"
-            aria-checked={code === selectedCode}
             title={name}
             subtitle={code}
-            trailing={<Icon size={24} {...(code === selectedCode ? SELECTED_ICON : UNSELECTED_ICON)} />}
+            isSelected={code === selectedCode}
             onPress={() => onSelect(code)}
           />
         ))}
@@ -40,11 +34,6 @@ export function CurrencyField({ control }) {
   const { field, fieldState } = useController({ control, name: 'currency', rules: { deps: 'ticketTypes' } });
   const [isOpen, setIsOpen] = useState(false);
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   function handleSelect(code) {
     field.onChange(code);
     setIsOpen(false);
@@ -56,7 +45,7 @@ export function CurrencyField({ control }) {
       icon="cash"
       valueText={`${CURRENCIES[field.value].name} (${field.value})`}
       error={fieldState.error?.message}
-      onPress={openSheet}
+      onPress={() => setIsOpen(true)}
     >
       {isOpen && <CurrencySheet selectedCode={field.value} onSelect={handleSelect} onClose={() => setIsOpen(false)} />}
     </PickerField>

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Chip, Chips } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { EventRow } from '../../components/EventRow';
 import { QueryList } from '../../components/QueryList';
+import { RadioChips } from '../../components/RadioChips';
+import { PERIOD_OPTIONS } from '../../constants/periods';
 import { useHostedEvents } from '../../hooks/useHosting';
 import { StaffedEvents } from '../door/StaffedEvents';
-
-const PERIOD_LABELS = { upcoming: 'Upcoming', past: 'Past' };
 
 /** The member's own events, and those whose door they staff. A draft opens the editor, and the rest the dashboard. */
 export function HostingList() {
@@ -21,11 +20,7 @@ export function HostingList() {
   const header = (
     <>
       <StaffedEvents />
-      <Chips role="radiogroup" aria-label="Your events">
-        {Object.entries(PERIOD_LABELS).map(([period, label]) => (
-          <Chip key={period} role="radio" label={label} selected={period === when} onPress={() => setWhen(period)} />
-        ))}
-      </Chips>
+      <RadioChips label="Your events" options={PERIOD_OPTIONS} value={when} onChange={setWhen} />
     </>
   );
 

@@ -5,6 +5,7 @@ import { useDialog } from '../../components/contexts/DialogContext';
 import { useHostingActions } from '../../hooks/useHosting';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUnsavedWarning } from '../../hooks/useUnsavedWarning';
+import { closeScreen } from '../../utils/closeScreen';
 import { openTab } from '../../utils/openTab';
 import { showToast } from '../../utils/toast';
 import { createNewEventValues } from './newEventValues';
@@ -92,7 +93,7 @@ export function useEventForm(initialEvent) {
     }
     markSaved();
     showToast('Changes saved');
-    navigation.goBack();
+    closeScreen(navigation);
   });
 
   async function deleteDraft() {

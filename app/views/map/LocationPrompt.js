@@ -3,7 +3,7 @@ import { useLocation } from '../../components/contexts/LocationContext';
 import { EmptyState } from '../../components/EmptyState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Body } from '../../components/Screen';
-import { useSearchPlace } from './useSearchPlace';
+import { useSearchPlace } from '../../hooks/useSearchPlace';
 
 /** Replaces the map while there is neither a fix nor a searched place. */
 export function LocationPrompt() {

@@ -8,7 +8,7 @@ import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { corner, space, TOUCH } from '../../constants/theme';
-import { useSearchPlace } from './useSearchPlace';
+import { useSearchPlace } from '../../hooks/useSearchPlace';
 import { VisibilityChip } from './VisibilityChip';
 import { VisibilitySheet } from './VisibilitySheet';
 

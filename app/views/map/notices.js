@@ -13,9 +13,9 @@ import { LAYERS } from './layers';
  * @returns {MapNotice | null}
  */
 export function getPeopleNotice(location, { isVisible, goVisible }) {
-  const { status, place, quietPlace, requestPermission, showPlace } = location;
+  const { status, needsPermission, place, quietPlace, requestPermission, showPlace } = location;
 
-  if (status === 'denied' || status === 'undetermined') {
+  if (needsPermission) {
     const action = { label: 'Turn on', onPress: requestPermission };
     return { icon: 'navigate', text: 'Location is off. You see nobody, and nobody sees you.', action };
   }

@@ -5,7 +5,7 @@ import { QueryList } from '../../components/QueryList';
 import { Row } from '../../components/Row';
 import { REPORT_KIND_LABELS } from '../../constants/reportKinds';
 import { useModerationActions } from '../../hooks/useModeration';
-import { formatDay, formatTime } from '../../utils/format';
+import { formatTimestamp } from '../../utils/format';
 
 const ACTION_ROW_PROPS = {
   dismiss: { title: 'Dismissed a report', icon: 'close-circle', mood: 'neutral' },
@@ -17,7 +17,7 @@ const ACTION_ROW_PROPS = {
 function renderAction({ item }) {
   const { action, kind, reason, reference, moderatorHandle = 'A former moderator', createdAt } = item;
   const subject = [REPORT_KIND_LABELS[kind]?.name, REPORT_REASONS[reason], reference].filter(Boolean).join(' · ');
-  const attribution = `${moderatorHandle} · ${formatDay(createdAt)}, ${formatTime(createdAt)}`;
+  const attribution = `${moderatorHandle} · ${formatTimestamp(createdAt)}`;
 
   return (
     <RowsCard>

@@ -6,6 +6,7 @@ import { Footer } from '../../components/Screen';
 import { REPORT_KIND_LABELS } from '../../constants/reportKinds';
 import { space } from '../../constants/theme';
 import { useModerate } from '../../hooks/useModeration';
+import { closeScreen } from '../../utils/closeScreen';
 import { showToast } from '../../utils/toast';
 
 const SUCCESS_MESSAGES = { dismiss: 'Report dismissed', remove: 'Content removed', suspend: 'Member suspended' };
@@ -41,7 +42,7 @@ export function DecisionFooter({ report }) {
     if (!decision) return;
     await decideReport(report.id, decision);
     showToast(SUCCESS_MESSAGES[decision.action]);
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen(navigation);
   }
 
   return (

@@ -9,7 +9,7 @@ import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { REPORT_KIND_LABELS } from '../../constants/reportKinds';
 import { useReportDetails } from '../../hooks/useModeration';
-import { formatDay, formatTime } from '../../utils/format';
+import { formatTimestamp } from '../../utils/format';
 import { DecisionFooter } from './DecisionFooter';
 import { Evidence } from './Evidence';
 
@@ -29,7 +29,7 @@ function ReportDetails({ report }) {
             </Chips>
             {Boolean(report.details) && <Text selectable>{report.details}</Text>}
             <Text variant="caption" tone="faint">
-              {formatDay(report.createdAt)}, {formatTime(report.createdAt)}
+              {formatTimestamp(report.createdAt)}
             </Text>
           </Card>
         </Section>

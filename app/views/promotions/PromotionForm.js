@@ -10,7 +10,8 @@ import { Text } from '../../components/Text';
 import { useEditPromotion } from '../../hooks/usePromotions';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUnsavedWarning } from '../../hooks/useUnsavedWarning';
-import { formatDay, formatTime } from '../../utils/format';
+import { closeScreen } from '../../utils/closeScreen';
+import { formatTimestamp } from '../../utils/format';
 import { showToast } from '../../utils/toast';
 import { BusinessSection } from './BusinessSection';
 import { PlacementSection } from './PlacementSection';
@@ -61,7 +62,7 @@ export function PromotionForm({ promotion }) {
 
   function closeEditor(message) {
     markSaved();
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen(navigation);
     showToast(message);
   }
 
@@ -92,7 +93,7 @@ export function PromotionForm({ promotion }) {
               icon="radio"
               mood="success"
               title="On the map"
-              subtitle={`Ends: ${formatDay(promotion.expiresAt)}, ${formatTime(promotion.expiresAt)}`}
+              subtitle={`Ends: ${formatTimestamp(promotion.expiresAt)}`}
               trailing={<Button small sends kind="softDanger" label="End now" onPress={handleEnd} />}
             />
           </RowsCard>

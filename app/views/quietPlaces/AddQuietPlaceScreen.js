@@ -12,6 +12,7 @@ import { Body, Footer, Screen } from '../../components/Screen';
 import { corner, space } from '../../constants/theme';
 import { useQuietPlaces } from '../../hooks/useQuietPlaces';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { closeScreen } from '../../utils/closeScreen';
 
 const SUGGESTED_NAMES = ['Home', 'Work'];
 
@@ -48,7 +49,7 @@ export function AddQuietPlaceScreen({ navigation }) {
   return (
     <Screen title="Add a quiet place" subtitle="Move the map until the pin is on it">
       {initialPosition ? (
-        <QuietPlaceForm initialPosition={initialPosition} onSaved={navigation.goBack} />
+        <QuietPlaceForm initialPosition={initialPosition} onSaved={() => closeScreen(navigation)} />
       ) : (
         <Body>
           <EmptyState

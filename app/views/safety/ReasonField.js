@@ -2,9 +2,8 @@ import { REPORT_REASONS } from '@pinfolk/common/schemas/reports';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { RowsCard } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
-import { Row } from '../../components/Row';
+import { RadioRow } from '../../components/RadioRow';
 import { Section } from '../../components/Section';
 import { TOUCH } from '../../constants/theme';
 
@@ -21,26 +20,15 @@ export function ReasonField({ control }) {
         </Notice>
       )}
       <RowsCard role="radiogroup" aria-label={QUESTION}>
-        {Object.entries(REPORT_REASONS).map(([reason, title]) => {
-          const isSelected = field.value === reason;
-          return (
-            <Row
-              key={reason}
-              role="radio"
-              aria-checked={isSelected}
-              title={title}
-              onPress={() => field.onChange(reason)}
-              trailing={
-                <Icon
-                  name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                  size={24}
-                  tone={isSelected ? 'accentText' : 'track'}
-                />
-              }
-              style={styles.reason}
-            />
-          );
-        })}
+        {Object.entries(REPORT_REASONS).map(([reason, title]) => (
+          <RadioRow
+            key={reason}
+            title={title}
+            isSelected={field.value === reason}
+            onPress={() => field.onChange(reason)}
+            style={styles.reason}
+          />
+        ))}
       </RowsCard>
     </Section>
   );

@@ -10,6 +10,7 @@ import { REPORT_KIND_LABELS } from '../../constants/reportKinds';
 import { useReport } from '../../hooks/useReport';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUnsavedWarning } from '../../hooks/useUnsavedWarning';
+import { closeScreen } from '../../utils/closeScreen';
 import { ReasonField } from './ReasonField';
 
 function ReportForm({ kind, targetId, onSent }) {
@@ -66,7 +67,7 @@ export function ReportScreen({ navigation, route }) {
             icon="shield-checkmark"
             title="Report sent"
             message="Thank you. A moderator will look at it. If anyone is in danger, call your local emergency number now."
-            action={{ label: 'Done', onPress: navigation.goBack }}
+            action={{ label: 'Done', onPress: () => closeScreen(navigation) }}
           />
         </Body>
       ) : (

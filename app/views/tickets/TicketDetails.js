@@ -6,6 +6,7 @@ import { EventFacts } from '../../components/EventFacts';
 import { Row } from '../../components/Row';
 import { useCancelTicket } from '../../hooks/useTickets';
 import { showToast } from '../../utils/toast';
+import { GuestListRow } from '../guests/GuestListRow';
 
 function CancelRsvpButton({ ticketId }) {
   const { confirm } = useDialog();
@@ -37,14 +38,7 @@ export function TicketDetails({ ticket }) {
     <>
       {isActive && <EventFacts event={ticket.event} />}
       <RowsCard>
-        {isActive && (
-          <Row
-            icon="people"
-            title="Who's going"
-            subtitle="Meet other guests, if you choose to"
-            onPress={() => navigation.navigate('Guests', { eventId })}
-          />
-        )}
+        {isActive && <GuestListRow eventId={eventId} />}
         <Row
           icon="information-circle"
           title="About this event"

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { Chip, Chips } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryList } from '../../components/QueryList';
+import { RadioChips } from '../../components/RadioChips';
+import { PERIOD_OPTIONS } from '../../constants/periods';
 import { usePastTickets, useTickets } from '../../hooks/useTickets';
 import { ReservationRow } from './ReservationRow';
 import { groupIntoReservations } from './reservations';
 
-const PERIODS = {
+const EMPTY_STATES = {
   upcoming: {
-    label: 'Upcoming',
-    emptyTitle: 'No tickets yet',
-    emptyMessage: 'RSVP or buy a ticket and it appears here, ready to scan even with no signal.',
+    title: 'No tickets yet',
+    message: 'RSVP or buy a ticket and it appears here, ready to scan even with no signal.',
   },
-  past: { label: 'Past', emptyTitle: 'No past tickets', emptyMessage: 'Tickets move here once their event has ended.' },
+  past: { title: 'No past tickets', message: 'Tickets move here once their event has ended.' },
 };
 
 /**
@@ -26,24 +26,16 @@ export function TicketList({ onDiscover }) {
   const queries = { upcoming: useTickets(), past: usePastTickets({ enabled: period === 'past' }) };
   const query = queries[period];
   const reservations = useMemo(() => query.data && groupIntoReservations(query.data), [query.data]);
-  const { emptyTitle, emptyMessage } = PERIODS[period];
   const openTicket = (ticketId) => navigation.navigate('Ticket', { ticketId });
 
   return (
     <QueryList
       query={{ ...query, data: reservations }}
-      header={
-        <Chips role="radiogroup" aria-label="Show tickets">
-          {Object.entries(PERIODS).map(([value, { label }]) => (
-            <Chip key={value} role="radio" label={label} selected={value === period} onPress={() => setPeriod(value)} />
-          ))}
-        </Chips>
-      }
+      header={<RadioChips label="Show tickets" options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />}
       empty={
         <EmptyState
           icon="ticket"
-          title={emptyTitle}
-          message={emptyMessage}
+          {...EMPTY_STATES[period]}
           action={onDiscover && { label: 'Find an event', onPress: onDiscover }}
         />
       }

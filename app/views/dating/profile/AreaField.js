@@ -8,7 +8,7 @@ import { usePickPlace } from '../../../hooks/usePickPlace';
 
 /** Sets the fields `lat`, `lng` and `placeName`. Only a 1 km cell is stored in the form, so nothing finer is sent. */
 export function AreaField({ control }) {
-  const { status, ownCell, requestPermission } = useLocation();
+  const { status, needsPermission, ownCell, requestPermission } = useLocation();
   const pickPlace = usePickPlace();
   const lat = useController({ control, name: 'lat' });
   const lng = useController({ control, name: 'lng' });
@@ -47,9 +47,7 @@ export function AreaField({ control }) {
             onPress={() => setArea(currentCell, null)}
           />
         )}
-        {(status === 'undetermined' || status === 'denied') && (
-          <Chip icon="navigate" label="Allow location" onPress={requestPermission} />
-        )}
+        {needsPermission && <Chip icon="navigate" label="Allow location" onPress={requestPermission} />}
         <Chip selected={Boolean(townName)} icon="search" label={townName ?? 'A town'} onPress={searchTown} />
       </Chips>
     </FieldFrame>

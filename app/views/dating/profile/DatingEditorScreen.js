@@ -3,6 +3,7 @@ import { Body, Footer, Screen } from '../../../components/Screen';
 import { useDatingProfile, useDatingProfileActions } from '../../../hooks/useDatingProfile';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useUnsavedWarning } from '../../../hooks/useUnsavedWarning';
+import { closeScreen } from '../../../utils/closeScreen';
 import { PROFILE_SECTIONS } from './sections';
 
 /** Route params: `{ section }`, a key of `PROFILE_SECTIONS`. The profile must already be loaded. */
@@ -15,7 +16,7 @@ export function DatingEditorScreen({ navigation, route }) {
   const saveSection = form.submit(async (values) => {
     await saveProfile(values);
     markSaved();
-    navigation.goBack();
+    closeScreen(navigation);
   });
 
   return (

@@ -11,6 +11,7 @@ import { SwitchRow } from '../../../components/SwitchRow';
 import { GENDER_LABELS } from '../../../constants/dating';
 import { useDatingProfile, useDatingProfileActions } from '../../../hooks/useDatingProfile';
 import { useMe } from '../../../hooks/useMe';
+import { closeScreen } from '../../../utils/closeScreen';
 import { showToast } from '../../../utils/toast';
 import { DatingCard } from '../DatingCard';
 import { PROFILE_SECTIONS } from './sections';
@@ -44,7 +45,7 @@ function ProfileSettings({ profile }) {
     if (!(await dialog.confirm(DELETE_CONFIRMATION))) return;
     await deleteProfile();
     showToast('Your dating profile is deleted');
-    navigation.goBack();
+    closeScreen(navigation);
   }
 
   return (

@@ -10,6 +10,7 @@ import { useBackButton } from '../../../hooks/useBackButton';
 import { useDatingProfileActions } from '../../../hooks/useDatingProfile';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useUnsavedWarning } from '../../../hooks/useUnsavedWarning';
+import { closeScreen } from '../../../utils/closeScreen';
 import { PROFILE_SECTIONS } from './sections';
 
 const STEPS = Object.values(PROFILE_SECTIONS);
@@ -64,7 +65,7 @@ export function DatingSetupScreen({ navigation }) {
       throw error;
     }
     markSaved();
-    navigation.goBack();
+    closeScreen(navigation);
   });
 
   return (

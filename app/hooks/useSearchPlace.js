@@ -1,7 +1,7 @@
-import { useLocation } from '../../components/contexts/LocationContext';
-import { usePickPlace } from '../../hooks/usePickPlace';
+import { useLocation } from '../components/contexts/LocationContext';
+import { usePickPlace } from './usePickPlace';
 
-/** Returns a function that opens the place picker and centres the map on the selection. */
+/** Returns a function that opens the place picker and centres the map and Discover on the selection. */
 export function useSearchPlace() {
   const pickPlace = usePickPlace();
   const { showPlace } = useLocation();
