@@ -11,8 +11,16 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-// react-native-maps ships no Jest mock, and requires its native module on import.
+// These two require their native modules on import.
 jest.mock('react-native-maps', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+// jest-expo has no mock of the Android modules of expo-notifications.
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+}));
 
 // The query cache's garbage collection timers would keep the Jest worker alive.
 jest.useFakeTimers();

@@ -12,6 +12,10 @@ test('a long thread opens at its latest message and loads older pages on scroll'
   await openChat(phone, alice.handle);
   await expect(getBubble(phone, 'Message 150')).toBeInViewport();
 
+  // This is the height that remains above a keyboard.
+  await phone.setViewportSize({ width: 390, height: 500 });
+  await expect(getBubble(phone, 'Message 150')).toBeInViewport();
+
   await getBubble(phone, 'Message 150').hover();
   await expect(async () => {
     await phone.mouse.wheel(0, -3000);
