@@ -61,8 +61,8 @@ import { tickets } from './tickets/index.js';
  */
 
 /**
- * A copy of what the reporter could see, and whose it is.
- * @typedef {{ ownerId: string, title: string, lines: { label: string, text: string }[], imageIds: string[] }} Evidence
+ * A copy of what the reporter could see, and whose it is. A line with no `text` is omitted from the report.
+ * @typedef {{ ownerId: string, title: string, lines: { label: string, text?: string }[], imageIds: string[] }} Evidence
  */
 
 /**

@@ -24,7 +24,7 @@ export const databaseSettings = z.object({
   DATABASE_URL: address(/^postgres(ql)?$/, 'must look like postgres://user:password@host:5432/database'),
 });
 
-export const serverSettings = databaseSettings
+const serverSettings = databaseSettings
   .extend({
     PUBLIC_URL: secureOrigin,
     SECRET_KEYS: secretKeys,

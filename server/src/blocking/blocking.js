@@ -1,9 +1,10 @@
 import { isBlocked } from '../blocks/blocks.js';
 import { findConversationBetween, notifyConversationEnded } from '../chat/conversations.js';
 import { revokeReveals } from '../chat/reveal.js';
-import { findNewestFirstPage } from '../db/newestFirst.js';
+import { findNewestFirstPage } from '../db/paging.js';
 import { invalid, notFound } from '../errors.js';
-import { createPersonNotFoundError, findFaceOwnerId } from '../people/grounds.js';
+import { createPersonNotFoundError } from '../members/members.js';
+import { findFaceOwnerId } from '../people/grounds.js';
 import { signalMapBlock } from '../presence/presence.js';
 import { consumeDailyQuota } from '../requests/dailyQuota.js';
 import { whereBetween } from '../requests/filters.js';

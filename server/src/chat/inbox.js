@@ -1,5 +1,4 @@
-import { timeCursorSchema } from '../db/newestFirst.js';
-import { cutPage, PAGE_SIZE, readCursor } from '../db/paging.js';
+import { bindTimeCursor, cutPage, PAGE_SIZE } from '../db/paging.js';
 import { createChatNotFoundError, IS_OPEN_SQL } from './access.js';
 import { MESSAGE_COLUMNS } from './models.js';
 import { attachPeers } from './peers.js';
@@ -23,7 +22,7 @@ const buildPageSql = (condition) => `
   left join messages on messages.conversation_id = page.id and messages.seq = page.last_seq
   order by page."activeAt" desc, page.id desc`;
 
-const AFTER_CURSOR = '($activeAt::timestamptz is null or (active_at, id) < ($activeAt, $id))';
+const AFTER_CURSOR = '(active_at, id) < ($time, $id)';
 const FIND_OPEN_PAGE = buildPageSql(`${IS_OPEN_SQL} and ${AFTER_CURSOR}`);
 const FIND_ENDED_PAGE = buildPageSql(`not ${IS_OPEN_SQL} and ${AFTER_CURSOR}`);
 const FIND_ONE = buildPageSql(`${IS_OPEN_SQL} and id = $id`);
@@ -34,8 +33,7 @@ const COUNT_UNREAD = `
     and (conversation_id, sender_id) in (select id, peer_id ${FROM_OWN_CONVERSATIONS} and ${IS_OPEN_SQL})`;
 
 async function findPage({ db }, sql, memberId, cursor) {
-  const [activeAt = null, id = null] = readCursor(cursor, timeCursorSchema) ?? [];
-  return cutPage(await db.rows(sql, { memberId, activeAt, id }), (row) => [row.activeAt, row.id]);
+  return cutPage(await db.rows(sql, { memberId, ...bindTimeCursor(cursor) }), (row) => [row.activeAt, row.id]);
 }
 
 /** Returns a page of the member's open conversations, most recently active first. */

@@ -1,5 +1,5 @@
 import { withdrawFromConversations } from './conversations.js';
-import { exportChats, getDeletionNotices } from './memberData.js';
+import { exportChats, listDeletionNotices } from './memberData.js';
 import { defineModels } from './models.js';
 import { reportableChat } from './reportable.js';
 import { routes, socketEvents } from './routes.js';
@@ -13,7 +13,7 @@ export const chat = {
   signals: { messageStored: emitToLocalSockets },
   reportable: { chat: reportableChat },
   exportData: exportChats,
-  deletionNotices: getDeletionNotices,
+  deletionNotices: listDeletionNotices,
   onDelete: withdrawFromConversations,
   onSuspend: withdrawFromConversations,
 };

@@ -26,7 +26,7 @@ export async function exportChats(ctx, memberId) {
   };
 }
 
-export async function getDeletionNotices({ models }, memberId, transaction) {
+export async function listDeletionNotices({ models }, memberId, transaction) {
   const conversationCount = await models.Participant.count({ where: { memberId }, transaction });
   return conversationCount > 0 ? [DELETION_NOTICE] : [];
 }

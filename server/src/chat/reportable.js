@@ -43,7 +43,7 @@ export const reportableChat = {
     return {
       ownerId: memberId,
       title: `Chat with ${getReportedName(face)}`,
-      lines: lines.filter((line) => line.text),
+      lines,
       imageIds: revealed.imageIds,
     };
   },

@@ -1,5 +1,6 @@
 import { conflict } from '../errors.js';
 import { readdressImage } from '../images/images.js';
+import { lockMember } from '../members/members.js';
 import { requireOpenConversation } from './access.js';
 import { presentRevealedFace } from './presenter.js';
 
@@ -7,10 +8,6 @@ const MAP_CONVERSATION = { association: 'conversation', attributes: [], where: {
 
 const findMapParticipant = ({ models }, { memberId, peerId }, transaction) =>
   models.Participant.findOne({ where: { memberId, peerId }, include: MAP_CONVERSATION, transaction });
-
-/** Takes the lock that a profile edit takes, because an edit can hide or replace the photo concurrently. */
-const lockMember = ({ models }, memberId, transaction) =>
-  models.Member.findByPk(memberId, { lock: transaction.LOCK.NO_KEY_UPDATE, transaction });
 
 function notifyUpdated({ db, live }, memberId, conversationId, transaction) {
   db.afterCommit(transaction, () => live.send(memberId, 'conversation:update', { conversationId }));
@@ -26,6 +23,7 @@ async function rotatePhotoUrl(ctx, member, transaction) {
   }
 }
 
+/** The caller must lock `member`, because a concurrent profile edit can hide or replace the photo. */
 async function saveReveal(ctx, { member, peerId, reveal }, transaction) {
   const participant = await findMapParticipant(ctx, { memberId: member.id, peerId }, transaction);
   if (!participant) return;

@@ -1,8 +1,7 @@
 import { LIMITS } from '@pinfolk/common/limits';
 import { after, before, DAY } from '@pinfolk/common/time';
 import { Op } from 'sequelize';
-import { cutPage, PAGE_SIZE } from '../db/paging.js';
-import { readTimeCursor } from '../door/timeCursor.js';
+import { bindTimeCursor, cutPage, PAGE_SIZE } from '../db/paging.js';
 import { conflict, tooMany } from '../errors.js';
 import { findOwnEvent } from '../events/events.js';
 import { getShareUrl } from '../events/presenter.js';
@@ -69,8 +68,7 @@ export async function deliverAnnouncement(ctx, { announcementId, eventId, member
 
 export async function listAnnouncements(ctx, organiserId, eventId, cursor) {
   await findOwnEvent(ctx, organiserId, eventId);
-  const position = readTimeCursor(cursor);
-  const fetched = await ctx.db.rows(LIST_ANNOUNCEMENTS, { eventId, ...position });
+  const fetched = await ctx.db.rows(LIST_ANNOUNCEMENTS, { eventId, ...bindTimeCursor(cursor) });
   const { rows, next } = cutPage(fetched, ({ sentAt, id }) => [sentAt, id]);
   return { items: rows.map(presentAnnouncement), next };
 }

@@ -1,6 +1,5 @@
-import { cutPage, PAGE_SIZE } from '../db/paging.js';
+import { bindTimeCursor, cutPage, PAGE_SIZE } from '../db/paging.js';
 import { bindGuestSearch, GUEST_COLUMNS, GUEST_MATCHES_SEARCH, GUEST_TABLES } from '../door/guests.js';
-import { readTimeCursor } from '../door/timeCursor.js';
 import { findOwnEvent } from '../events/events.js';
 import { presentAttendee } from './presenter.js';
 
@@ -17,8 +16,7 @@ const buildPageSql = ({ q, status }) => `
 
 /** Returns `{ rows, next }`: one page of an event's tickets, newest first. It does not check who is asking. */
 export async function readAttendeePage({ db }, eventId, { q, status, cursor, pageSize = PAGE_SIZE }) {
-  const position = readTimeCursor(cursor);
-  const bind = { eventId, status, limit: pageSize + 1, ...position, ...(q && bindGuestSearch(q)) };
+  const bind = { eventId, status, limit: pageSize + 1, ...bindTimeCursor(cursor), ...(q && bindGuestSearch(q)) };
   const fetched = await db.rows(buildPageSql({ q, status }), bind);
   return cutPage(fetched, ({ bookedAt, id }) => [bookedAt, id], pageSize);
 }

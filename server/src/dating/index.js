@@ -1,5 +1,5 @@
 import { defineModels } from './models.js';
-import { exportDatingProfile, getDatingDeletionNotices } from './profile.js';
+import { exportDatingProfile, listDeletionNotices } from './profile.js';
 import { routes } from './routes.js';
 
 /** @type {import('../features.js').Feature} */
@@ -7,5 +7,5 @@ export const dating = {
   defineModels,
   routes,
   exportData: exportDatingProfile,
-  deletionNotices: getDatingDeletionNotices,
+  deletionNotices: listDeletionNotices,
 };

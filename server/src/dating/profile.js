@@ -63,7 +63,7 @@ export const saveDatingProfile = (ctx, memberId, update) =>
 
 export const exportDatingProfile = async (ctx, memberId) => ({ datingProfile: await readOwnProfile(ctx, memberId) });
 
-export async function getDatingDeletionNotices(ctx, memberId, transaction) {
+export async function listDeletionNotices(ctx, memberId, transaction) {
   const profile = await findDatingProfile(ctx, memberId, { transaction });
   return profile ? [{ code: 'dating_profile', message: 'Your dating profile, likes and matches will be erased.' }] : [];
 }

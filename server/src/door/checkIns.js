@@ -1,6 +1,7 @@
 import { notFound } from '../errors.js';
+import { signalEventChanged } from '../seats/seats.js';
 import { findDoorEvent } from './access.js';
-import { isReplay, judgeScan } from './judgeScan.js';
+import { evaluateScan, isReplay } from './scanRules.js';
 import { presentVerdict } from './presenter.js';
 import { lockScannedTickets } from './scannedTickets.js';
 
@@ -22,9 +23,6 @@ const SAVE_SCANS = `
 
 const getScanKey = ({ ticketId, scanId }) => `${ticketId}:${scanId}`;
 
-const signalAfterCommit = ({ db, live }, eventId, transaction) =>
-  db.afterCommit(transaction, () => live.signal('eventChanged', { eventId }));
-
 async function readStoredScans({ db }, scans, tickets, transaction) {
   const ticketIds = [...tickets.values()].filter(Boolean).map((ticket) => ticket.id);
   const rows = await db.rows(READ_SCANS, { ticketIds, scanIds: scans.map((scan) => scan.scanId) }, transaction);
@@ -32,7 +30,7 @@ async function readStoredScans({ db }, scans, tickets, transaction) {
 }
 
 /**
- * Judges `scans` in time order, with their tickets locked, and stores those that are new.
+ * Evaluates `scans` in time order, with their tickets locked, and stores those that are new.
  * @returns {Promise<{ result: string, conflict: boolean, ticket?: object }[]>} In the order of `scans`.
  */
 async function recordScans(ctx, { memberId, eventId, scans }, transaction) {
@@ -46,7 +44,7 @@ async function recordScans(ctx, { memberId, eventId, scans }, transaction) {
     if (!ticket) return { result: 'invalid', conflict: false };
     if (ticket.eventId !== eventId) return { result: 'wrong_event', conflict: false };
 
-    const record = { ...scan, ticketId: ticket.id, ...judgeScan(ticket, scan) };
+    const record = { ...scan, ticketId: ticket.id, ...evaluateScan(ticket, scan) };
     const storedScan = storedScans.get(getScanKey(record));
     if (storedScan && isReplay(scan, storedScan)) return { ...storedScan, ticket };
 
@@ -61,7 +59,7 @@ async function recordScans(ctx, { memberId, eventId, scans }, transaction) {
 
   if (newScans.length > 0) {
     await ctx.db.rows(SAVE_SCANS, { eventId, memberId, scans: JSON.stringify(newScans) }, transaction);
-    signalAfterCommit(ctx, eventId, transaction);
+    signalEventChanged(ctx, eventId, transaction);
   }
   return scans.map((scan) => outcomes.get(scan));
 }
@@ -105,6 +103,6 @@ export async function undoCheckIn(ctx, memberId, eventId, code) {
     if (ticket.status !== 'checked_in') return;
     await Ticket.update({ status: 'valid', checkedInAt: null }, { where: { id: ticket.id }, transaction });
     await Scan.update({ admitted: false, conflict: false }, { where: { ticketId: ticket.id }, transaction });
-    signalAfterCommit(ctx, eventId, transaction);
+    signalEventChanged(ctx, eventId, transaction);
   });
 }

@@ -1,8 +1,7 @@
-import { cutPage, PAGE_SIZE } from '../db/paging.js';
+import { bindTimeCursor, cutPage, PAGE_SIZE } from '../db/paging.js';
 import { findDoorEvent } from './access.js';
 import { GUEST_COLUMNS, GUEST_TABLES } from './guests.js';
 import { presentConflict } from './presenter.js';
-import { readTimeCursor } from './timeCursor.js';
 
 const LIST_CONFLICTS = `
   select ${GUEST_COLUMNS}, flagged_at as "flaggedAt"
@@ -16,8 +15,7 @@ const LIST_CONFLICTS = `
 /** Returns one conflict for each flagged ticket, latest first, with every scan that admitted someone on it. */
 export async function listConflicts(ctx, memberId, eventId, cursor) {
   await findDoorEvent(ctx, memberId, eventId);
-  const position = readTimeCursor(cursor);
-  const fetched = await ctx.db.rows(LIST_CONFLICTS, { eventId, ...position });
+  const fetched = await ctx.db.rows(LIST_CONFLICTS, { eventId, ...bindTimeCursor(cursor) });
   const { rows: tickets, next } = cutPage(fetched, ({ flaggedAt, id }) => [flaggedAt, id]);
 
   const scans = await ctx.models.Scan.findAll({

@@ -1,4 +1,5 @@
 import { normaliseReference } from '@pinfolk/common/ticketReference';
+import { buildContainsPattern } from '../db/textSearch.js';
 import { findDoorEvent } from './access.js';
 import { presentGuest } from './presenter.js';
 
@@ -18,9 +19,7 @@ export const GUEST_TABLES = `
   join members on members.id = holder_id
   join ticket_types on ticket_types.id = ticket_type_id`;
 
-// Wildcards are escaped after `searchable`, which turns their full-width forms into the ASCII ones.
-const WORD_PATTERNS = String.raw`
-  array(select '%' || regexp_replace(searchable(word), '[\\%_]', '\\\&', 'g') || '%' from unnest($words::text[]) word)`;
+const WORD_PATTERNS = `array(select ${buildContainsPattern('word')} from unnest($words::text[]) word)`;
 
 /** The condition of a search in GUEST_TABLES. Its bound values come from `bindGuestSearch`. */
 export const GUEST_MATCHES_SEARCH = `

@@ -1,4 +1,4 @@
-import { exportDoorData } from './export.js';
+import { exportDoorData } from './memberData.js';
 import { defineModels } from './models.js';
 import { routes } from './routes.js';
 import { deleteExpiredInvitations } from './staff.js';

@@ -1,16 +1,16 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { LIMITS } from '@pinfolk/common/limits';
 import { after, DAY } from '@pinfolk/common/time';
+import { hashToken } from '../auth/tokens.js';
 import { conflict, notFound } from '../errors.js';
 import { findEvent, findOwnEvent } from '../events/events.js';
 import { presentEventSummary } from '../events/presenter.js';
 import { getEventStatus } from '../events/status.js';
+import { signalEventChanged } from '../seats/seats.js';
 import { presentStaff } from './presenter.js';
 import { buildStaffCondition } from './staff.js';
 
 const INVITATION_TTL_MS = 7 * DAY;
-
-const hashToken = (token) => createHash('sha256').update(token).digest();
 
 /** Returns a single-use invitation. Only the token's hash is stored, so its `url` cannot be read again. */
 export function createInvitation(ctx, organiserId, eventId) {
@@ -62,7 +62,7 @@ export function acceptInvitation(ctx, memberId, token) {
     const { invitation, event, canScan } = await findInvitation(ctx, memberId, token, transaction);
     if (!canScan) {
       await invitation.update({ memberId, joinedAt: ctx.clock.now() }, { transaction });
-      ctx.db.afterCommit(transaction, () => ctx.live.signal('eventChanged', { eventId: event.id }));
+      signalEventChanged(ctx, event.id, transaction);
     }
     return { event: presentEventSummary(ctx, event), canScan: true };
   });

@@ -1,14 +1,14 @@
 import { DataTypes } from 'sequelize';
 import { randomId } from '../db/columns.js';
 
-const { BLOB, BOOLEAN, DATE, TEXT, UUID } = DataTypes;
+const { BOOLEAN, DATE, TEXT, UUID } = DataTypes;
 
 export function defineModels(sequelize) {
   const { Event, Member } = sequelize.models;
 
   const DoorStaff = sequelize.define(
     'DoorStaff',
-    { id: randomId(), eventId: UUID, tokenHash: BLOB, expiresAt: DATE, memberId: UUID, joinedAt: DATE },
+    { id: randomId(), eventId: UUID, tokenHash: TEXT, expiresAt: DATE, memberId: UUID, joinedAt: DATE },
     { tableName: 'door_staff' },
   );
 

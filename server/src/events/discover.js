@@ -1,4 +1,5 @@
 import { chordLength, KM_PER_DEGREE, RADII_KM, snapToCell } from '@pinfolk/common/geo';
+import { buildContainsPattern } from '../db/textSearch.js';
 import { findEventPage } from './paging.js';
 import { presentListedEvent } from './presenter.js';
 
@@ -18,9 +19,7 @@ function getBoundingBox({ lat, lng }) {
   return { south: lat - RADIUS_DEGREES, north: lat + RADIUS_DEGREES, west, east };
 }
 
-// Wildcards are escaped after `searchable`, which can turn a full-width character into one.
-const buildTermCondition = (bindName) =>
-  `words like '%' || regexp_replace(searchable($${bindName}), '[%_\\\\]', '\\\\\\&', 'g') || '%'`;
+const buildTermCondition = (bindName) => `words like ${buildContainsPattern(`$${bindName}`)}`;
 
 /**
  * Returns a page of the published events that have not ended, soonest first.

@@ -64,7 +64,7 @@ export async function listGuests(ctx, memberId, eventId, { cursor }) {
 }
 
 /** Returns whether both members are on one open guest list. */
-export async function shareGuestList(ctx, firstId, secondId) {
+export async function hasSharedGuestList(ctx, firstId, secondId) {
   const rows = await ctx.db.rows(SELECT_SHARED_EVENT, { firstId, secondId, cutoff: getRetentionCutoff(ctx) });
   return rows.length > 0;
 }

@@ -17,7 +17,7 @@ export const reportableEvent = {
     return {
       ownerId: event.organiserId,
       title: event.title,
-      lines: lines.filter((line) => line.text),
+      lines,
       imageIds: event.coverId ? [event.coverId] : [],
     };
   },

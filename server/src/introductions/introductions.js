@@ -1,7 +1,8 @@
 import { after, MINUTE } from '@pinfolk/common/time';
 import { Op } from 'sequelize';
 import { isBlocked } from '../blocks/blocks.js';
-import { invalid, notFound } from '../errors.js';
+import { invalid } from '../errors.js';
+import { createPersonNotFoundError } from '../members/members.js';
 import { presentMapFace } from '../members/presenter.js';
 import { isSignedCode } from '../tickets/codes.js';
 import { parseCode } from './codes.js';
@@ -25,7 +26,7 @@ function resolveCodeOwnerId(ctx, viewerId, code) {
 export async function createIntroduction(ctx, viewerId, code) {
   const personId = resolveCodeOwnerId(ctx, viewerId, code);
   const person = await ctx.models.Member.scope('withProfile').findOne({ where: { id: personId, suspendedAt: null } });
-  if (!person || (await isBlocked(ctx, viewerId, personId))) throw notFound('This person is no longer available');
+  if (!person || (await isBlocked(ctx, viewerId, personId))) throw createPersonNotFoundError();
   await ctx.models.Introduction.upsert({ viewerId, personId, expiresAt: after(ctx.clock.now(), INTRODUCTION_TTL_MS) });
   return presentMapFace(ctx, person);
 }

@@ -10,7 +10,7 @@ export const reportableCard = {
     return {
       ownerId: profile.memberId,
       title: `${profile.name}, ${getAge(ctx, profile)}`,
-      lines: profile.bio ? [{ label: 'Bio', text: profile.bio }] : [],
+      lines: [{ label: 'Bio', text: profile.bio }],
       imageIds: profile.photoIds,
     };
   },

@@ -1,6 +1,21 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { signedOut } from '../errors.js';
+import { forbidden, notFound, signedOut } from '../errors.js';
 import { presentMe } from './presenter.js';
+
+/** The same 404 for a person who is hidden, blocked, suspended, deleted or unknown. */
+export const createPersonNotFoundError = () => notFound('This person is no longer available');
+
+/** Locks and returns the member's row, or null. It serialises profile edits, reveals, moderation and deletion. */
+export const lockMember = ({ models }, memberId, transaction) =>
+  models.Member.findByPk(memberId, { lock: transaction.LOCK.NO_KEY_UPDATE, transaction });
+
+/** Like `lockMember`, but throws 401 or 403 when the caller was deleted or suspended after authentication. */
+export async function lockActiveMember(ctx, memberId, transaction) {
+  const member = await lockMember(ctx, memberId, transaction);
+  if (!member) throw signedOut();
+  if (member.suspendedAt) throw forbidden('suspended', 'Your account is suspended');
+  return member;
+}
 
 export async function readMe(ctx, memberId, transaction) {
   const member = await ctx.models.Member.scope('withProfile').findByPk(memberId, { transaction });

@@ -1,3 +1,5 @@
+import { IS_UNSETTLED_SQL } from '../payments/accounts.js';
+
 const ORDER_LINES = 'jsonb_to_recordset(lines) as line("ticketTypeId" uuid, qty int, "priceMinor" int)';
 
 /** Maps each invariant violation to the query that returns the ids of the violating rows. */
@@ -47,8 +49,7 @@ const VIOLATION_QUERIES = {
 
   'order: unsettled, but has no scheduled check or no PayPal account': `
     select id from orders
-    where (payment_state in ('capturing', 'pending') or refund_state in ('pending', 'refused'))
-      and (check_at is null or (payee = 'organiser' and account_id is null))`,
+    where ${IS_UNSETTLED_SQL} and (check_at is null or (payee = 'organiser' and account_id is null))`,
 
   'ticket: live, but its order is unpaid or refunded': `
     select tickets.id from tickets join orders on orders.id = order_id

@@ -1,4 +1,4 @@
-import { addJob } from '../jobs/addJob.js';
+import { addJob } from '../jobs/addJobs.js';
 import { changeSeatsOfEvents, signalEventChanged } from '../seats/seats.js';
 import { voidTickets } from '../tickets/issuing.js';
 import { notifyBuyers } from './changeOrder.js';

@@ -1,15 +1,15 @@
 import { formatMoney } from '@pinfolk/common/money';
+import { IS_UNSETTLED_SQL } from '../payments/accounts.js';
 import { changeSeatsOfEvents } from '../seats/seats.js';
 import { readBalances } from './balances.js';
 import { expireHolds } from './holds.js';
 
-const IS_UNSETTLED = `(payment_state in ('capturing', 'pending') or refund_state in ('pending', 'refused'))`;
-
 const CHECK_UNSETTLED_ORDERS = `
   select
-    exists (select from orders join events on events.id = event_id where organiser_id = $memberId and ${IS_UNSETTLED})
-      as "hasUnsettledSales",
-    exists (select from orders where buyer_id = $memberId and ${IS_UNSETTLED}) as "hasUnsettledPurchases"`;
+    exists (
+      select from orders join events on events.id = event_id where organiser_id = $memberId and ${IS_UNSETTLED_SQL}
+    ) as "hasUnsettledSales",
+    exists (select from orders where buyer_id = $memberId and ${IS_UNSETTLED_SQL}) as "hasUnsettledPurchases"`;
 
 const FIND_ORDERED_EVENTS = 'select distinct event_id as id from orders where buyer_id = $buyerId';
 

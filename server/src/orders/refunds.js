@@ -1,6 +1,6 @@
 import { conflict, notFound } from '../errors.js';
 import { findOwnEvent } from '../events/events.js';
-import { addJob } from '../jobs/addJob.js';
+import { addJob } from '../jobs/addJobs.js';
 import { getCredentials } from '../payments/accounts.js';
 import { lockSeats } from '../seats/seats.js';
 import { changeOrder } from './changeOrder.js';

@@ -5,6 +5,9 @@ const KEY_PURPOSE = 'paypal-secret';
 const FIND_ACCOUNT =
   'select id, client_id as "clientId", secret from paypal_accounts where organiser_id = $organiserId';
 
+/** An SQL condition on `orders`: PayPal has not yet confirmed its payment or its refund. */
+export const IS_UNSETTLED_SQL = `(payment_state in ('capturing', 'pending') or refund_state in ('pending', 'refused'))`;
+
 export const sealSecret = ({ keys }, clientSecret) => keys.seal(KEY_PURPOSE, clientSecret);
 
 /**

@@ -1,5 +1,5 @@
-import { exportPayments } from './exportPayments.js';
 import { disconnectKeys } from './keys.js';
+import { exportPayments } from './memberData.js';
 import { defineModels } from './models.js';
 import { routes } from './routes.js';
 

@@ -1,11 +1,11 @@
 import { conflict, invalid, upstreamDown } from '../errors.js';
-import { sealSecret } from './accounts.js';
+import { IS_UNSETTLED_SQL, sealSecret } from './accounts.js';
 import { logPayPalError } from './failures.js';
 
 // The row locks stop a capture or refund from starting between this check and the deletion of the keys.
 const CHECK_KEYS_IN_USE = `
   select bool_or(in_use) as "isInUse" from (
-    select payment_state in ('capturing', 'pending') or refund_state in ('pending', 'refused')
+    select ${IS_UNSETTLED_SQL}
       or (orders.status = 'held' and held_until > $now) or (orders.status = 'paid' and end_at > $now) as in_use
     from orders join events on events.id = event_id
     where account_id = $accountId for no key update of orders) account_orders`;

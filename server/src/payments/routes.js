@@ -1,14 +1,13 @@
 import { payPalKeysSchema } from '@pinfolk/common/schemas/payments';
 import { HOUR } from '@pinfolk/common/time';
 import { route } from '../http/route.js';
-import { findPayeeAccount } from './accounts.js';
+import { getPayee } from './accounts.js';
 import { connectKeys, disconnectKeys } from './keys.js';
-import { presentPayee } from './presenter.js';
 import { sendReturnPage } from './returnPage.js';
 
 const KEY_CHECK_LIMIT = { name: 'paypal-keys', count: 20, per: HOUR };
 
-const readPayee = async (ctx, memberId) => presentPayee(await findPayeeAccount(ctx, memberId));
+const readPayee = async (ctx, memberId) => ({ payee: await getPayee(ctx, memberId) });
 
 export const routes = [
   route('GET /me/paypal', {}, (ctx, { memberId }) => readPayee(ctx, memberId)),

@@ -1,8 +1,7 @@
 import { isBlocked } from '../blocks/blocks.js';
 import { findConversationBetween } from '../chat/conversations.js';
 import { canRequestDatingChat, findProfileOwnerId } from '../dating/faces.js';
-import { notFound } from '../errors.js';
-import { shareGuestList } from '../guests/guests.js';
+import { hasSharedGuestList } from '../guests/guests.js';
 import { wasIntroduced } from '../introductions/introductions.js';
 import { findVisiblePosition } from '../presence/presence.js';
 
@@ -12,10 +11,10 @@ const FIND_PENDING_REQUEST = `
     and source = $source and status = 'pending' and expires_at > $now`;
 
 /** The checks, by source, of whether a viewer has come across a person with no prior contact. */
-const DISCOVERY_CHECKS = { map: [findVisiblePosition, shareGuestList, wasIntroduced], dating: [canRequestDatingChat] };
-
-/** The same 404 for a person who is hidden, blocked, suspended, deleted or unknown. */
-export const createPersonNotFoundError = () => notFound('This person is no longer available');
+const DISCOVERY_CHECKS = {
+  map: [findVisiblePosition, hasSharedGuestList, wasIntroduced],
+  dating: [canRequestDatingChat],
+};
 
 /** Returns the member id behind `faceId`, or null for an unknown dating face. Never send it to another member. */
 export const findFaceOwnerId = async (ctx, faceId, source) =>

@@ -1,7 +1,8 @@
 import { findPeerFace } from '../chat/peers.js';
 import { findReveal } from '../chat/reveal.js';
+import { createPersonNotFoundError } from '../members/members.js';
 import { findVisiblePosition } from '../presence/presence.js';
-import { createPersonNotFoundError, hasGround } from './grounds.js';
+import { hasGround } from './grounds.js';
 
 /** Returns the `source` face of member `personId` as `viewerId` sees it, or undefined without a ground. */
 export async function findVisibleFace(ctx, { viewerId, personId, source }) {

@@ -1,7 +1,7 @@
 import { after, HOUR } from '@pinfolk/common/time';
 import { Op } from 'sequelize';
 import { readdressImage, swapImages } from '../images/images.js';
-import { readMe } from '../members/members.js';
+import { lockMember, readMe } from '../members/members.js';
 import { syncPresenceWithProfile } from '../presence/presence.js';
 
 /** When a timed switch goes off by itself. With no `hours` given, a timer that is running keeps running. */
@@ -24,7 +24,7 @@ async function replaceLinks({ models }, memberId, links, transaction) {
 
 /** Applies a change, and brings the member's pin into line in the same transaction. */
 export async function applyProfileChange(ctx, memberId, change, transaction) {
-  const member = await ctx.models.Member.findByPk(memberId, { lock: transaction.LOCK.NO_KEY_UPDATE, transaction });
+  const member = await lockMember(ctx, memberId, transaction);
   const was = await readMe(ctx, memberId, transaction);
   const {
     links,

@@ -15,7 +15,7 @@ export const reportablePerson = {
     return {
       ownerId: member.id,
       title: handle,
-      lines: lines.filter((line) => line.text),
+      lines,
       imageIds: photoUrl ? [member.photoId] : [],
     };
   },

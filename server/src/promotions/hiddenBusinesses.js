@@ -1,4 +1,4 @@
-import { findNewestFirstPage } from '../db/newestFirst.js';
+import { findNewestFirstPage } from '../db/paging.js';
 import { conflict, notFound } from '../errors.js';
 import { presentHiddenBusiness } from './presenter.js';
 import { findActivePromotion } from './promotions.js';

@@ -1,4 +1,4 @@
-import { deleteOwnPromotion, exportPromotionData, getDeletionNotices } from './account.js';
+import { deleteOwnPromotion, exportPromotionData, listDeletionNotices } from './memberData.js';
 import { defineModels } from './models.js';
 import { deleteExpiredPromotions } from './promotions.js';
 import { reportablePromotion } from './reportable.js';
@@ -11,6 +11,6 @@ export const promotions = {
   sweeps: { deleteExpiredPromotions },
   reportable: { promotion: reportablePromotion },
   exportData: exportPromotionData,
-  deletionNotices: getDeletionNotices,
+  deletionNotices: listDeletionNotices,
   onSuspend: deleteOwnPromotion,
 };

@@ -1,7 +1,8 @@
 import { after, DAY } from '@pinfolk/common/time';
 import { Op } from 'sequelize';
-import { invalid, notFound, signedOut } from '../errors.js';
+import { invalid, notFound } from '../errors.js';
 import { swapImages } from '../images/images.js';
+import { lockActiveMember } from '../members/members.js';
 import { presentOwnPromotion } from './presenter.js';
 
 /** Returns the unexpired promotion that matches `where`, with its image, or null. */
@@ -20,19 +21,8 @@ export async function deletePromotions({ models }, where, transaction) {
   await models.Image.destroy({ where: { id: promotions.map(({ imageId }) => imageId) }, transaction });
 }
 
-/** Serialises this transaction with the member's other saves, and with their suspension or deletion. */
-async function lockOwner({ models }, ownerId, transaction) {
-  const owner = await models.Member.findOne({
-    where: { id: ownerId, suspendedAt: null },
-    attributes: ['id'],
-    lock: transaction.LOCK.NO_KEY_UPDATE,
-    transaction,
-  });
-  if (!owner) throw signedOut();
-}
-
 /** Throws 404 when `ownerId` has no active promotion. */
-export async function getOwnPromotion(ctx, ownerId, transaction) {
+export async function readOwnPromotion(ctx, ownerId, transaction) {
   const promotion = await findActivePromotion(ctx, { ownerId }, transaction);
   if (!promotion) throw notFound('You have no promotion running');
   return presentOwnPromotion(ctx, promotion);
@@ -44,7 +34,7 @@ export async function getOwnPromotion(ctx, ownerId, transaction) {
  */
 export function savePromotion(ctx, ownerId, { days, imageId = null, link = null, placeName = null, ...content }) {
   return ctx.db.transaction(async (transaction) => {
-    await lockOwner(ctx, ownerId, transaction);
+    await lockActiveMember(ctx, ownerId, transaction);
     const current = await findActivePromotion(ctx, { ownerId }, transaction);
     if (!current && !days) throw invalid({ days: 'Choose how long it runs' });
     // An expired promotion keeps its row until the next sweep.
@@ -56,14 +46,14 @@ export function savePromotion(ctx, ownerId, { days, imageId = null, link = null,
     const expiresAt = days ? after(ctx.clock.now(), days * DAY) : current.expiresAt;
     const promotion = current ?? ctx.models.Promotion.build({ ownerId });
     await promotion.set({ ...content, imageId, link, placeName, expiresAt }).save({ transaction });
-    return getOwnPromotion(ctx, ownerId, transaction);
+    return readOwnPromotion(ctx, ownerId, transaction);
   });
 }
 
 /** Ends the promotion of `ownerId`. Does nothing when they have none. */
 export function endPromotion(ctx, ownerId) {
   return ctx.db.transaction(async (transaction) => {
-    await lockOwner(ctx, ownerId, transaction);
+    await lockActiveMember(ctx, ownerId, transaction);
     await deletePromotions(ctx, { ownerId }, transaction);
   });
 }

@@ -14,7 +14,7 @@ export const reportablePromotion = {
     return {
       ownerId: promotion.ownerId,
       title: promotion.name,
-      lines: lines.filter((line) => line.text),
+      lines,
       imageIds: promotion.imageId ? [promotion.imageId] : [],
     };
   },

@@ -4,14 +4,14 @@ import { hideBusinessSchema, promotionSchema } from '@pinfolk/common/schemas/pro
 import { route } from '../http/route.js';
 import { hideBusiness, listHiddenBusinesses, unhideBusiness } from './hiddenBusinesses.js';
 import { listNearbyPromotions } from './nearby.js';
-import { endPromotion, getOwnPromotion, savePromotion } from './promotions.js';
+import { endPromotion, readOwnPromotion, savePromotion } from './promotions.js';
 
 export const routes = [
   route('GET /nearby/promotions', { query: nearbyQuery }, (ctx, { memberId, query }) =>
     listNearbyPromotions(ctx, memberId, query),
   ),
 
-  route('GET /me/promotion', {}, (ctx, { memberId }) => getOwnPromotion(ctx, memberId)),
+  route('GET /me/promotion', {}, (ctx, { memberId }) => readOwnPromotion(ctx, memberId)),
 
   route('PUT /me/promotion', { body: promotionSchema }, (ctx, { memberId, body }) =>
     savePromotion(ctx, memberId, body),

@@ -1,4 +1,4 @@
-import { createPersonNotFoundError } from '../people/grounds.js';
+import { createPersonNotFoundError } from '../members/members.js';
 import { presentRequests, presentRequestStatus } from './presenter.js';
 
 function notifyMember({ db, live }, memberId, payload, transaction) {

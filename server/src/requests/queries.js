@@ -1,7 +1,8 @@
 import { findConversationBetween } from '../chat/conversations.js';
 import { countUnreadMessages } from '../chat/inbox.js';
-import { findNewestFirstPage } from '../db/newestFirst.js';
-import { createPersonNotFoundError, findFaceOwnerId, hasGround } from '../people/grounds.js';
+import { findNewestFirstPage } from '../db/paging.js';
+import { createPersonNotFoundError } from '../members/members.js';
+import { findFaceOwnerId, hasGround } from '../people/grounds.js';
 import { whereBetween, whereMember, wherePending } from './filters.js';
 import { presentRequests, presentRequestWithoutPeer } from './presenter.js';
 

@@ -13,7 +13,7 @@ export const reportableRequest = {
     return {
       ownerId: request.fromId,
       title: `Request from ${getReportedName(face)}`,
-      lines: request.note ? [{ label: 'Note', text: decryptText(ctx, request.note) }] : [],
+      lines: [{ label: 'Note', text: decryptText(ctx, request.note) }],
       imageIds: [],
     };
   },

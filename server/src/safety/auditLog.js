@@ -1,4 +1,4 @@
-import { findPage } from './findPage.js';
+import { findPageBySeq } from './paging.js';
 import { excludeModerator } from './moderators.js';
 import { presentAction } from './presenter.js';
 
@@ -8,7 +8,7 @@ export async function recordAction({ models, clock }, entry, transaction) {
 
 /** Lists the moderators' actions, newest first. */
 export async function listActions({ models }, moderatorId, { cursor }) {
-  const { rows, next } = await findPage(models.ModerationAction, {
+  const { rows, next } = await findPageBySeq(models.ModerationAction, {
     cursor,
     direction: 'DESC',
     where: { memberId: excludeModerator(moderatorId) },

@@ -1,5 +1,5 @@
 import { notFound } from '../errors.js';
-import { findPage } from './findPage.js';
+import { findPageBySeq } from './paging.js';
 import { excludeModerator } from './moderators.js';
 import { presentReport, presentReportSummary } from './presenter.js';
 
@@ -8,7 +8,7 @@ export const REPORT_NOT_FOUND = 'This report has already been dealt with';
 /** Lists the open reports, oldest first. */
 export async function listReports(ctx, moderatorId, { cursor }) {
   const where = { suspensionId: null, ownerId: excludeModerator(moderatorId) };
-  const { rows, next } = await findPage(ctx.models.Report, { cursor, direction: 'ASC', where });
+  const { rows, next } = await findPageBySeq(ctx.models.Report, { cursor, direction: 'ASC', where });
   return { items: rows.map((report) => presentReportSummary(ctx, report)), next };
 }
 

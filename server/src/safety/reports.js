@@ -25,7 +25,7 @@ export async function createReport(ctx, reporterId, input) {
     ownerId,
     reporterId,
     fingerprint: ctx.keys.sign('report', JSON.stringify([reporterId, input, evidence])),
-    sealedEvidence: sealEvidence(ctx, { title, lines, details }),
+    sealedEvidence: sealEvidence(ctx, { title, lines: lines.filter((line) => line.text), details }),
     sealedImages: sealEvidence(ctx, await copyImages(ctx, imageIds)),
     createdAt: ctx.clock.now(),
   };

@@ -1,11 +1,11 @@
 import { cast, col, Op, where } from 'sequelize';
 import { notFound } from '../errors.js';
-import { addJob } from '../jobs/addJob.js';
+import { addJob } from '../jobs/addJobs.js';
 import { contactOf } from '../members/contact.js';
 import { runMemberHooks } from '../members/memberHooks.js';
+import { lockMember } from '../members/members.js';
 import { recordAction } from './auditLog.js';
-import { findPage } from './findPage.js';
-import { lockMember } from './lockMember.js';
+import { findPageBySeq } from './paging.js';
 import { presentOwnSuspension, presentSuspension } from './presenter.js';
 
 const KEY_PURPOSE = 'suspended-contact';
@@ -63,7 +63,7 @@ export async function readOwnSuspension({ models }, memberId) {
 /** Lists the active suspensions, newest first. `q` is a prefix of a reference, in any case and punctuation. */
 export async function listSuspensions(ctx, { cursor, q }) {
   const idPrefix = q.toLowerCase().replace(/[^\p{L}\d]/gu, '');
-  const { rows, next } = await findPage(ctx.models.Suspension, {
+  const { rows, next } = await findPageBySeq(ctx.models.Suspension, {
     cursor,
     direction: 'DESC',
     where: where(cast(col('id'), 'text'), { [Op.startsWith]: idPrefix }),

@@ -22,8 +22,6 @@ export async function listDeletionNotices({ db, clock }, memberId, transaction) 
 
 /** Releases the seats of a member's tickets, before a cascade deletes the ticket rows. */
 export async function releaseMemberTickets(ctx, memberId, transaction) {
-  // This lock blocks concurrent ticket inserts, whose seats would otherwise stay counted after the cascade.
-  await ctx.db.rows('select from members where id = $memberId for update', { memberId }, transaction);
   const eventIds = (await ctx.db.rows(FIND_TICKETED_EVENTS, { memberId }, transaction)).map((row) => row.id);
   await changeSeatsOfEvents(ctx, eventIds, transaction, (inventories) =>
     voidTickets(ctx, inventories, { holderId: memberId }, transaction),

@@ -4,7 +4,7 @@ import { randomId } from '../db/columns.js';
 const { DATE, TEXT, UUID } = DataTypes;
 
 export function defineModels(sequelize) {
-  const { Event, Member, TicketType } = sequelize.models;
+  const { Event, TicketType } = sequelize.models;
 
   const Ticket = sequelize.define('Ticket', {
     id: randomId(),
@@ -22,7 +22,6 @@ export function defineModels(sequelize) {
 
   Ticket.belongsTo(Event, { as: 'event', foreignKey: 'eventId' });
   Ticket.belongsTo(TicketType, { as: 'type', foreignKey: 'ticketTypeId' });
-  Ticket.belongsTo(Member, { as: 'holder', foreignKey: 'holderId' });
 
   // The `whole` scope loads every field that `presentTicket` reads.
   const refundState = sequelize.literal('(select refund_state from orders where orders.id = "Ticket".order_id)');

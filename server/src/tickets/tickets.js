@@ -1,11 +1,7 @@
-import { id } from '@pinfolk/common/schemas/fields';
 import { Op } from 'sequelize';
-import { z } from 'zod';
-import { cutPage, PAGE_SIZE, readCursor } from '../db/paging.js';
+import { cutPage, PAGE_SIZE, readCursor, timeCursorSchema } from '../db/paging.js';
 import { notFound } from '../errors.js';
 import { presentTicket } from './presenter.js';
-
-const cursorSchema = z.object({ startAt: z.iso.datetime(), id });
 
 export async function readTicket(ctx, holderId, ticketId, transaction) {
   const ticket = await ctx.models.Ticket.scope('whole').findOne({ where: { id: ticketId, holderId }, transaction });
@@ -16,16 +12,16 @@ export async function readTicket(ctx, holderId, ticketId, transaction) {
 /** Returns a page of tickets sorted by event start: descending when `when` is 'past', otherwise ascending. */
 export async function listTickets(ctx, holderId, { when, eventId, cursor }) {
   const [direction, comparison] = when === 'past' ? ['desc', Op.lt] : ['asc', Op.gt];
-  const lastRow = readCursor(cursor, cursorSchema);
+  const [lastStartAt, lastId] = readCursor(cursor, timeCursorSchema) ?? [];
   const tickets = await ctx.models.Ticket.scope('whole').findAll({
     where: {
       holderId,
       ...(eventId && { eventId }),
       ...(when && { '$event.end_at$': { [when === 'past' ? Op.lte : Op.gt]: ctx.clock.now() } }),
-      ...(lastRow && {
+      ...(cursor && {
         [Op.or]: [
-          { '$event.start_at$': { [comparison]: lastRow.startAt } },
-          { '$event.start_at$': lastRow.startAt, id: { [comparison]: lastRow.id } },
+          { '$event.start_at$': { [comparison]: lastStartAt } },
+          { '$event.start_at$': lastStartAt, id: { [comparison]: lastId } },
         ],
       }),
     },
@@ -35,7 +31,7 @@ export async function listTickets(ctx, holderId, { when, eventId, cursor }) {
     ],
     limit: PAGE_SIZE + 1,
   });
-  const { rows, next } = cutPage(tickets, (ticket) => ({ startAt: ticket.event.startAt, id: ticket.id }));
+  const { rows, next } = cutPage(tickets, (ticket) => [ticket.event.startAt, ticket.id]);
   return { items: rows.map((ticket) => presentTicket(ctx, ticket)), next };
 }
 

@@ -2,7 +2,7 @@
 create table door_staff (
   id uuid primary key,
   event_id uuid not null references events on delete cascade,
-  token_hash bytea not null unique,
+  token_hash text not null unique,
   expires_at timestamptz not null,
   member_id uuid references members on delete cascade,
   joined_at timestamptz,

@@ -11,7 +11,7 @@ export async function exportPromotionData(ctx, memberId) {
 }
 
 /** @returns {Promise<import('../features.js').DeletionNotice[]>} */
-export async function getDeletionNotices(ctx, ownerId, transaction) {
+export async function listDeletionNotices(ctx, ownerId, transaction) {
   const promotion = await findActivePromotion(ctx, { ownerId }, transaction);
   return promotion ? [{ code: 'promotion', message: `Your promotion for ${promotion.name} will end.` }] : [];
 }

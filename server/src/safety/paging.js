@@ -6,7 +6,7 @@ import { cutPage, PAGE_SIZE, readCursor } from '../db/paging.js';
  * Returns one page of a model that has a `seq` column, as `{ rows, next }`.
  * @param {{ cursor?: string, direction: 'ASC' | 'DESC', where: object, include?: object }} options
  */
-export async function findPage(model, { cursor, direction, where, include }) {
+export async function findPageBySeq(model, { cursor, direction, where, include }) {
   const lastSeq = readCursor(cursor, z.int32());
   const operator = direction === 'ASC' ? Op.gt : Op.lt;
   const rows = await model.findAll({

@@ -8,7 +8,7 @@ import { SCAN_RESULTS } from '@pinfolk/common/doorList';
  * @param {{ scannedAt: Date, offline: boolean }} scan An offline scan has already admitted its guest.
  * @returns {ScanOutcome}
  */
-export function judgeScan({ status, checkedInAt }, { scannedAt, offline }) {
+export function evaluateScan({ status, checkedInAt }, { scannedAt, offline }) {
   if (!offline) return { result: SCAN_RESULTS[status], admitted: status === 'valid', conflict: false };
   const isEarliest = status === 'checked_in' && scannedAt < checkedInAt;
   return { result: isEarliest ? 'valid' : SCAN_RESULTS[status], admitted: true, conflict: status !== 'valid' };
