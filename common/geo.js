@@ -40,12 +40,6 @@ export function snapToCell({ lat, lng }, cellKm = FINE_CELL_KM) {
   return { lat: sixDecimals(rowLat), lng: sixDecimals(((column + 0.5) / columns) * 360 - 180) };
 }
 
-/** A position as a point on the unit sphere, where "nearest" has no seam at longitude 180 or at the poles. */
-export function unitVector({ lat, lng }) {
-  const ring = Math.cos(radians(lat));
-  return [ring * Math.cos(radians(lng)), ring * Math.sin(radians(lng)), Math.sin(radians(lat))];
-}
-
 /** The straight-line distance between two unit vectors that lie `km` apart on the ground. */
 export const chordLength = (km) => 2 * Math.sin(km / (2 * EARTH_RADIUS_KM));
 

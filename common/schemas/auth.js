@@ -28,7 +28,7 @@ export const contactSchema = z.object(contactFields).transform(settleContact);
 export const codeSchema = z.object({
   code: z
     .string(CODE_HINT)
-    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .overwrite((code) => code.normalize('NFKC').replace(/[\s-]/g, ''))
     .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), CODE_HINT),
 });
 

@@ -33,7 +33,7 @@ const ticketTypeSchema = z.object({
 
 export const eventSchema = z.object({
   title: text(EVENT_LIMITS.title, 'Give your event a title'),
-  description: text(EVENT_LIMITS.description).optional(),
+  description: text(EVENT_LIMITS.description).nullish(),
   coverId: id.nullish(),
   mode: z.enum(['in_person', 'virtual', 'hybrid'], 'Choose in person, virtual or hybrid'),
   startAt: eventTime,

@@ -36,13 +36,16 @@ export function wholeNumber(min, max) {
   return z.int(message).min(min, message).max(max, message);
 }
 
-function degrees(name, limit) {
+// PostgreSQL raises an underflow error when it multiplies a coordinate as small as 1e-320.
+const flushToZero = (degrees) => (Math.abs(degrees) < 1e-12 ? 0 : degrees);
+
+function createDegreesSchema(name, limit) {
   const message = `Enter a ${name} from -${limit} to ${limit}`;
-  return z.number(message).min(-limit, message).max(limit, message);
+  return z.number(message).min(-limit, message).max(limit, message).overwrite(flushToZero);
 }
 
-export const latitude = degrees('latitude', 90);
-export const longitude = degrees('longitude', 180);
+export const latitude = createDegreesSchema('latitude', 90);
+export const longitude = createDegreesSchema('longitude', 180);
 export const radiusKm = z.literal(RADII_KM, `Choose a radius of ${RADII_KM.join(', ')} km`);
 
 /** Reads a number from a query string. Unlike `z.coerce`, it does not take an empty value for 0. */

@@ -10,6 +10,9 @@ import { startWorker } from './jobs/startWorker.js';
 import { createKeyring } from './keyring.js';
 import { createLive } from './realtime/createLive.js';
 
+// Proxies usually reuse an idle connection for 60 s. Closing it sooner, as Node does after 5 s, fails a request in transit.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
 /**
  * Everything that touches the outside, handed in by an entry point.
  * @typedef {object} Surroundings
@@ -47,7 +50,7 @@ export async function createServer(surroundings) {
   ctx.live = await createLive(ctx, authenticate);
   const api = createApi(ctx, authenticate);
   const worker = await startWorker(ctx);
-  const httpServer = http.createServer();
+  const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
 
   return {
     ctx,

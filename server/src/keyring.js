@@ -2,7 +2,8 @@ import { createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes } f
 
 const ID_BYTES = 4;
 const NONCE_END = ID_BYTES + 12;
-const TAG_END = NONCE_END + 16;
+const TAG_BYTES = 16;
+const TAG_END = NONCE_END + TAG_BYTES;
 
 /** Gives the keys that derive from one secret: one for each purpose, so that no key does two jobs. */
 function keysOf(secret) {
@@ -36,7 +37,9 @@ export function createKeyring(secrets) {
     open(purpose, sealed) {
       const keyFor = ring.find((keys) => idOf(keys).equals(sealed.subarray(0, ID_BYTES)));
       if (!keyFor) throw Object.assign(new Error('Sealed with a key that SECRET_KEYS lacks'), { code: 'KEY_MISSING' });
-      const decipher = createDecipheriv('aes-256-gcm', keyFor(purpose), sealed.subarray(ID_BYTES, NONCE_END));
+      const nonce = sealed.subarray(ID_BYTES, NONCE_END);
+      // `sealed` can be a member's input, and without `authTagLength` Node accepts a tag as short as 4 bytes.
+      const decipher = createDecipheriv('aes-256-gcm', keyFor(purpose), nonce, { authTagLength: TAG_BYTES });
       decipher.setAuthTag(sealed.subarray(NONCE_END, TAG_END));
       return Buffer.concat([decipher.update(sealed.subarray(TAG_END)), decipher.final()]).toString();
     },

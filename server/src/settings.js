@@ -34,7 +34,10 @@ const serverSettings = databaseSettings
     HOST: z.string().default('127.0.0.1'),
     TRUST_PROXY: z
       .string()
-      .refine((value) => value !== 'true', 'must be the number of proxies in front of the server, or their addresses')
+      .refine(
+        (value) => !['true', 'false'].includes(value),
+        'must be the number of proxies in front of the server, or their addresses',
+      )
       .transform((value) => (/^\d+$/.test(value) ? Number(value) : value))
       .optional(),
     PAYPAL_API_URL: secureOrigin.default('https://api-m.paypal.com'),

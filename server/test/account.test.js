@@ -10,9 +10,12 @@ import { assertAbsent, dumpDatabase } from '../../test/support/privacy.js';
 import { countStatuses } from '../../test/support/refusals.js';
 import { assertCleanAudit, countRemainingSeats, createMembers, createSale } from '../../test/support/sales.js';
 import { serverForFile } from '../../test/support/serverForFile.js';
+import { waitUntil } from '../../test/support/waitUntil.js';
 
 const FIND_MEMBER_TABLES = `
   select distinct conrelid::regclass::text as name from pg_constraint where confrelid = 'members'::regclass order by 1`;
+
+const FIND_LOCK_WAITS = `select pid from pg_stat_activity where datname = current_database() and wait_event = 'transactionid'`;
 
 // These hold no text of a member's, and only an operator, a moderator or a pending match writes to them.
 const TABLES_OUTSIDE_FIXTURE = ['moderation_actions', 'payouts', 'suspensions', 'unseen_matches'];
@@ -181,6 +184,30 @@ describe('account deletion', () => {
     await assertCleanAudit(server);
   });
 
+  test("is not blocked by an organiser's RSVP to their own event", async () => {
+    const [host] = await createMembers(server, 1);
+    await host.post(`/events/${(await publishEvent(host)).id}/rsvp`);
+
+    await assert.doesNotReject(host.delete('/me'));
+  });
+
+  test('does not lock the member while it waits for one of their events', async () => {
+    const { db, models } = server.ctx;
+    const [host, guest] = await createMembers(server, 2);
+    const event = await publishEvent(host);
+    await guest.post(`/events/${event.id}/rsvp`);
+
+    let deletion;
+    await db.transaction(async (transaction) => {
+      await models.Event.findByPk(event.id, { lock: true, transaction });
+      deletion = guest.send('DELETE', '/me');
+      await waitUntil(async () => (await db.rows(FIND_LOCK_WAITS)).length > 0);
+      await db.rows('select from members where id = $id for key share nowait', { id: guest.id }, transaction);
+    });
+
+    assert.equal((await deletion).status, 204);
+  });
+
   test('concurrent with an RSVP leaves no seat taken and causes no server error', async () => {
     const [host, ...guests] = await createMembers(server, 9);
     const event = await publishEvent(host);
@@ -191,4 +218,13 @@ describe('account deletion', () => {
     assert.equal(statusCounts[500], undefined);
     assert.equal((await host.get(`/events/${event.id}/stats`)).sold, 0);
   });
+});
+
+test('a transaction that PostgreSQL aborts for a deadlock runs again', async () => {
+  const { db } = server.ctx;
+  const statements = ["do 'begin raise deadlock_detected; end'", 'select 1 as value'];
+
+  const rows = await db.transaction((transaction) => db.rows(statements.shift(), {}, transaction));
+
+  assert.deepEqual(rows, [{ value: 1 }]);
 });

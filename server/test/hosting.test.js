@@ -43,6 +43,7 @@ describe('creating an event', () => {
     ['an end before the start', 'endAt', createEventTimes(DAY, -1000)],
     ['30 February', 'startAt', { startAt: '2090-02-30T19:00' }],
     ['an unknown time zone', 'tz', { tz: 'Mars/Olympus' }],
+    ['a time zone abbreviation', 'tz', { tz: 'BST' }],
     ['an in-person event with no position', 'lat', { lat: null }],
     ['a hybrid event with no join URL', 'joinUrl', { mode: 'hybrid' }],
     ['a javascript: join URL', 'joinUrl', { mode: 'virtual', joinUrl: 'javascript:alert(1)' }],
@@ -57,6 +58,10 @@ describe('creating an event', () => {
     test(`rejects ${description}, naming ${field}`, () =>
       assertInvalid(createDraft(organiser, overrides), field, messagePattern));
   }
+});
+
+test('a longitude too small for PostgreSQL to multiply is stored as 0', async () => {
+  assert.equal((await createDraft(organiser, { lat: 89.99999999, lng: 1e-320 })).lng, 0);
 });
 
 describe('time zones', () => {

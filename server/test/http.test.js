@@ -58,6 +58,14 @@ test('a body that is broken or too large is refused in plain words', async () =>
   await assert.rejects(oversized, { status: 413, message: /256 KB/ });
 });
 
+test('a body with another content type returns 400', async () => {
+  const headers = { authorization: `Bearer ${(await server.signUp()).accessToken}`, 'content-type': 'text/plain' };
+
+  const response = await fetch(`${server.url}/me`, { method: 'PATCH', headers, body: '{"onMap":false}' });
+
+  assert.equal(response.status, 400);
+});
+
 test('the log names the route and never the address', async () => {
   const id = randomUUID();
   const response = await server.guest.send('GET', `/images/${id}?lat=41.8835`);

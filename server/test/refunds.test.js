@@ -39,7 +39,8 @@ describe('automatic refunds', () => {
   test('a pending capture that completes after the hold lapsed is refunded', async () => {
     const { buyer, event } = await createSale(server);
     const { order } = await buyTickets(buyer, event, { outcome: 'slow' });
-    await server.advance(16 * MINUTE);
+    // Each step runs a check, and those during the hold must not lengthen the backoff after it.
+    for (let step = 0; step < 20; step += 1) await server.advance(MINUTE);
 
     assert.deepEqual([(await readOrder(buyer, order)).status, await countRefunds(order)], ['refunded', 1]);
   });

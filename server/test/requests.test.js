@@ -125,6 +125,14 @@ describe('responding', () => {
     assert.deepEqual(await countStatuses(calls), { 200: 1, 409: 1 });
   });
 
+  test('a settled request of a hidden member returns the same 404 as after a block', async () => {
+    const [alice, bob] = await signUpMembers(2);
+    const { id } = await sendRequest(alice, bob);
+    await bob.post(`/requests/${id}/decline`);
+    await bob.patch('/me', { onMap: false });
+    await assert.rejects(alice.post(`/requests/${id}/cancel`), { status: 404, message: /no longer available/ });
+  });
+
   test('a decline stops the sender for 7 days', async () => {
     const [alice, bob] = await signUpMembers(2);
     const { id } = await sendRequest(alice, bob);
@@ -148,7 +156,7 @@ describe('after 7 days', () => {
   test('a request is unlisted and unacceptable before any sweep', async () => {
     const [alice, bob] = await signUpMembers(2);
     const { id } = await sendRequest(alice, bob);
-    await advanceClock(7 * DAY, []);
+    await advanceClock(7 * DAY, [alice, bob]);
     assert.deepEqual(await getRequests(bob), []);
     await assert.rejects(bob.post(`/requests/${id}/accept`), { status: 409 });
   });

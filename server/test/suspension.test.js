@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
 import { before, describe, test } from 'node:test';
+import { createKeyring } from '@pinfolk/server/keyring';
 import { createActiveMember, findViewsShowingMember } from '../../test/support/activeMember.js';
 import { scanCode } from '../../test/support/door.js';
 import { createTicketType, publishEvent } from '../../test/support/events.js';
@@ -14,6 +16,13 @@ const server = await serverForFile();
 const moderator = await signUpModerator(server);
 const fixture = await createActiveMember(server);
 const { member, friend, organiser, attendedEvent, hostedEvent } = fixture;
+
+async function suspendAndDeleteMember() {
+  const suspendedMember = await server.signUp();
+  const liftSuspension = await suspendMember(server, suspendedMember);
+  await suspendedMember.delete('/me');
+  return { email: suspendedMember.email, liftSuspension };
+}
 
 describe('after a member who has used every feature is suspended', () => {
   let memberSocket;
@@ -88,13 +97,6 @@ describe('after a member who has used every feature is suspended', () => {
 });
 
 describe('a suspension', () => {
-  async function suspendAndDeleteMember() {
-    const suspendedMember = await server.signUp();
-    const liftSuspension = await suspendMember(server, suspendedMember);
-    await suspendedMember.delete('/me');
-    return { email: suspendedMember.email, liftSuspension };
-  }
-
   test("refunds the buyers of each of its member's events", async () => {
     const host = await server.signUp();
     const overrides = { ticketTypes: [createTicketType()] };
@@ -145,5 +147,40 @@ describe('a suspension', () => {
 
     const [newestSuspension] = (await moderator.get('/moderation/suspensions')).items;
     assert.deepEqual(newestSuspension.reports.map(({ id }) => id).sort(), reportIds.sort());
+  });
+});
+
+describe('after a key is added at the front of SECRET_KEYS', () => {
+  let suspendedEmail;
+
+  before(async () => {
+    suspendedEmail = (await suspendAndDeleteMember()).email;
+    server.ctx.keys = createKeyring([randomBytes(32), ...server.ctx.settings.SECRET_KEYS]);
+  });
+
+  test('a suspended contact is still suspended', async () => {
+    const newAccount = await server.signUp({ email: suspendedEmail });
+
+    await assert.rejects(newAccount.get('/me'), SUSPENDED_ERROR);
+  });
+
+  test('old messages, request notes and reports decrypt', async () => {
+    const { message, requestNote, reportDetails } = fixture.markers;
+
+    const exportText = JSON.stringify(await member.get('/me/export'));
+
+    for (const text of [message, requestNote, reportDetails]) assert.ok(exportText.includes(text), text);
+  });
+
+  test('an old ticket code verifies', async () => {
+    const [ticket] = await listEventTickets(friend, attendedEvent);
+
+    assert.equal((await scanCode(organiser, attendedEvent, ticket.code)).result, 'already_used');
+  });
+
+  test('an old PayPal secret takes a payment', async () => {
+    const event = await publishEvent(member, { ticketTypes: [createTicketType()] });
+
+    assert.equal((await buyTickets(friend, event)).order.status, 'paid');
   });
 });

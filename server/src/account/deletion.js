@@ -1,5 +1,6 @@
 import { conflict, signedOut } from '../errors.js';
 import { runMemberHooks } from '../members/memberHooks.js';
+import { lockMemberEvents } from '../orders/memberEvents.js';
 
 /** @returns {Promise<import('../features.js').DeletionNotice[]>} */
 async function collectNotices(ctx, memberId, transaction) {
@@ -19,6 +20,7 @@ export async function listDeletionNotices(ctx, memberId) {
 /** Deletes the member and, by cascade, their rows. Throws 409 with the first blocking notice. */
 export function deleteAccount(ctx, memberId) {
   return ctx.db.transaction(async (transaction) => {
+    await lockMemberEvents(ctx, memberId, transaction);
     // FOR UPDATE also blocks inserts that reference the member, so no ticket or order can appear after its hook ran.
     const member = await ctx.models.Member.findByPk(memberId, { lock: transaction.LOCK.UPDATE, transaction });
     if (!member) throw signedOut();

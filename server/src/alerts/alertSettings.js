@@ -11,8 +11,8 @@ export async function readAlertSettings({ models }, memberId) {
 export async function updateAlertSettings(ctx, memberId, changes) {
   const { AlertSettings, Member } = ctx.models;
   if (changes.unreadEmail) {
-    const { email } = await Member.findByPk(memberId, { attributes: ['email'] });
-    if (!email) throw invalid({ unreadEmail: 'Your account has no email address' });
+    const member = await Member.findByPk(memberId, { attributes: ['phone'] });
+    if (member?.phone) throw invalid({ unreadEmail: 'Your account has no email address' });
   }
   await AlertSettings.bulkCreate([{ memberId, ...DEFAULT_SETTINGS }], { ignoreDuplicates: true });
   await AlertSettings.update(changes, { where: { memberId } });

@@ -61,7 +61,10 @@ export const saveDatingProfile = (ctx, memberId, update) =>
     return readOwnProfile(ctx, memberId, transaction);
   });
 
-export const exportDatingProfile = async (ctx, memberId) => ({ datingProfile: await readOwnProfile(ctx, memberId) });
+export async function exportDatingProfile(ctx, memberId) {
+  const profile = await findDatingProfile(ctx, memberId);
+  return { datingProfile: profile && { ...(await readOwnProfile(ctx, memberId)), createdAt: profile.createdAt } };
+}
 
 export async function listDeletionNotices(ctx, memberId, transaction) {
   const profile = await findDatingProfile(ctx, memberId, { transaction });

@@ -1,5 +1,8 @@
 import { QueryTypes, Sequelize } from 'sequelize';
 
+const DEADLOCK_DETECTED = '40P01';
+const MAX_TRANSACTION_ATTEMPTS = 3;
+
 /** @typedef {ReturnType<typeof openDatabase>} Database */
 
 /**
@@ -18,7 +21,28 @@ export function openDatabase(url, features = []) {
   });
   for (const feature of features) feature.defineModels?.(sequelize);
 
-  const effectsOf = new WeakMap();
+  const effectsByTransaction = new WeakMap();
+
+  /**
+   * Runs `work` in one transaction, and then the effects that it passed to `afterCommit`. If PostgreSQL aborts it to
+   * break a deadlock, `work` runs again. Lock order prevents most deadlocks, but not those among the locks that
+   * foreign keys and cascading deletes take.
+   */
+  async function runTransaction(work, attemptCount = 1) {
+    const effects = [];
+    let result;
+    try {
+      result = await sequelize.transaction((transaction) => {
+        effectsByTransaction.set(transaction, effects);
+        return work(transaction);
+      });
+    } catch (error) {
+      if (error.parent?.code !== DEADLOCK_DETECTED || attemptCount === MAX_TRANSACTION_ATTEMPTS) throw error;
+      return runTransaction(work, attemptCount + 1);
+    }
+    for (const effect of effects) await effect();
+    return result;
+  }
 
   return {
     sequelize,
@@ -26,20 +50,11 @@ export function openDatabase(url, features = []) {
     /** Runs SQL with bound `$name` values and gives its rows. */
     rows: (sql, bind, transaction) => sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT }),
 
-    /** Runs `work` in one transaction, and then whatever it left for `afterCommit`. */
-    async transaction(work) {
-      const effects = [];
-      const result = await sequelize.transaction((transaction) => {
-        effectsOf.set(transaction, effects);
-        return work(transaction);
-      });
-      for (const effect of effects) await effect();
-      return result;
-    },
+    transaction: runTransaction,
 
     /** Unlike Sequelize's own hook, this one does not fire when the commit fails. */
     afterCommit(transaction, effect) {
-      effectsOf.get(transaction).push(effect);
+      effectsByTransaction.get(transaction).push(effect);
     },
 
     /** Makes transactions that lock the same name take turns, where there is no row to lock yet. */

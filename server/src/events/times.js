@@ -8,10 +8,13 @@ const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 const OFFSET_SUFFIX = /(Z|[+-]\d\d:\d\d)$/;
 const TITLE_CASE = /^[A-Z][a-z]+([/_][A-Z][a-z]+)+$/;
 
+// Intl accepts these, but reads `BST` as Bangladesh, and `EST` as having no summer time.
+const AMBIGUOUS_ABBREVIATION = /^(?!UTC|GMT)[a-z]{3}$/i;
+
 const toZonedTime = (instant, tz) => DateTime.fromJSDate(instant, { zone: tz, locale: 'en-GB' });
 
 /** Returns whether `tz` names an IANA zone. A bare offset such as `+01:00` has no clock changes, so it does not count. */
-export const isTimeZone = (tz) => /^[a-z]/i.test(tz) && IANAZone.isValidZone(tz);
+export const isTimeZone = (tz) => /^[a-z]/i.test(tz) && !AMBIGUOUS_ABBREVIATION.test(tz) && IANAZone.isValidZone(tz);
 
 /**
  * Returns the zone `tz` in standard letter case. Intl accepts any case, and Luxon caches each spelling permanently.

@@ -1,10 +1,13 @@
 import { cancelUpcomingEvents } from './cancellation.js';
 
+// The organiser's own RSVP is not a booking that needs a notice or a refund.
 const COUNT_EVENTS = `
   select count(*)::int as "eventCount",
     count(*) filter (
       where status = 'published' and end_at > $now
-        and exists (select from ticket_types where event_id = events.id and sold > 0))::int as "bookedCount"
+        and exists (
+          select from tickets where event_id = events.id and tickets.status <> 'cancelled'
+            and (holder_id <> $organiserId or order_id is not null)))::int as "bookedCount"
   from events where organiser_id = $organiserId`;
 
 const DELETE_UNREFERENCED_EVENTS = `

@@ -3,7 +3,7 @@ import { findEventErrors, hasVenue, isOnline } from '@pinfolk/common/schemas/eve
 import { invalid } from '../errors.js';
 import { findTimeZone, isTimeZone, normalizeTimeZone, parseEventTime, toWallClock } from '../events/times.js';
 
-const NEW_EVENT = { description: '', coverId: null, currency: DEFAULT_CURRENCY, ticketTypes: [] };
+const NEW_EVENT = { coverId: null, currency: DEFAULT_CURRENCY, ticketTypes: [] };
 const DEFAULT_TICKET_TYPE = { name: 'Free entry', priceMinor: 0 };
 const DEFAULT_VENUE_NAME = 'Pinned location';
 
@@ -82,7 +82,7 @@ export function buildEventValues(input, storedEvent = NEW_EVENT) {
 
   const values = {
     title: merged.title,
-    description: merged.description,
+    description: merged.description ?? '',
     coverId: merged.coverId,
     mode: merged.mode,
     startAt: resolveTime({ time: merged.startAt, storedTime: storedEvent.startAt, tz, field: 'startAt' }),

@@ -27,5 +27,11 @@ export async function exportHostedEvents(ctx, organiserId) {
   const events = await ctx.models.Event.scope('whole').findAll({ where: { organiserId } });
   const eventIds = events.map((event) => event.id);
   const view = { seats: await readSeats(ctx, eventIds), viewerId: organiserId };
-  return { events: events.map((event) => ({ ...presentEvent(ctx, event, view), joinUrl: event.joinUrl })) };
+  return {
+    events: events.map((event) => ({
+      ...presentEvent(ctx, event, view),
+      joinUrl: event.joinUrl,
+      createdAt: event.createdAt,
+    })),
+  };
 }

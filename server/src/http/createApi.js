@@ -1,19 +1,24 @@
+import { promisify } from 'node:util';
 import { LIMITS } from '@pinfolk/common/limits';
 import { id } from '@pinfolk/common/schemas/fields';
 import express from 'express';
 import helmet from 'helmet';
-import { notFound, parseInput } from '../errors.js';
+import { invalid, notFound, parseInput } from '../errors.js';
 import { answerError } from './answerError.js';
 import { bearerToken } from './bearerToken.js';
 import { logRequests } from './logRequests.js';
 import { networkOf } from './networkOf.js';
 
-const jsonParser = express.json({ limit: LIMITS.jsonBytes });
+const parseJsonBody = promisify(express.json({ limit: LIMITS.jsonBytes }));
 
-const readJson = (request, response) =>
-  new Promise((resolve, reject) =>
-    jsonParser(request, response, (error) => (error ? reject(error) : resolve(request.body))),
-  );
+async function readJson(request, response) {
+  await parseJsonBody(request, response);
+  // The parser skips other content types, so a PATCH would report success and change nothing.
+  if (request.body === undefined && Number(request.get('Content-Length')) > 0) {
+    throw invalid({ body: 'Send the request as application/json' });
+  }
+  return request.body;
+}
 
 function readParams(params) {
   const entries = Object.entries(params).map(([name, value]) => {

@@ -45,8 +45,9 @@ export const saveSwipe = (ctx, memberId, { toId, liked }) =>
     if (!card) throw createCardNotFoundError();
     const writtenRows = await ctx.db.rows(UPSERT_SWIPE, { fromId, toId, liked, now: ctx.clock.now() }, transaction);
     if (!liked || !card.hasLikedSender) return { matched: false };
-    if (writtenRows.length > 0)
+    if (writtenRows.length > 0) {
       return { matched: true, conversationId: await createMatch(ctx, memberIds, transaction) };
+    }
 
     // A resent like must not recreate a conversation that a moderator removed.
     const conversation = await findConversationBetween(ctx, { memberIds, source: 'dating' }, transaction);

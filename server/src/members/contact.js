@@ -1,5 +1,15 @@
+import { contactSchema } from '@pinfolk/common/schemas/auth';
+import { parseInput } from '../errors.js';
+
 /** The email address or phone number that an account signs in with. */
 export const contactOf = ({ email, phone }) => email ?? phone;
+
+/** Returns `{ email }` or `{ phone }` from a command's `args`. The shell splits a phone number that has spaces. */
+export function parseContactArguments(args) {
+  const input = args.join(' ');
+  const isPhoneNumber = /^[+(\d][^@]*$/.test(input);
+  return parseInput(contactSchema, isPhoneNumber ? { phone: input } : { email: input });
+}
 
 /** Sends mail or, to a phone account, an SMS with the text alone. */
 export async function sendToContact({ mail, sms }, { email, phone }, { subject, text }) {

@@ -1,5 +1,5 @@
 import { CURRENCIES, parsePrice, toDecimal } from '@pinfolk/common/money';
-import { Op } from 'sequelize';
+import { parseContactArguments } from '../members/contact.js';
 import { findViolations } from './audit.js';
 import { readBalances } from './balances.js';
 
@@ -21,26 +21,26 @@ async function printBalances(ctx, { print }) {
   for (const balance of balances) print(formatBalance(balance));
 }
 
+/** Returns `{ handle }`, `{ email }` or `{ phone }`. */
+const parseOrganiser = (args) => (/^Guest-\w+$/.test(args[0]) ? { handle: args[0] } : parseContactArguments(args));
+
 function parsePayoutArguments(args) {
   if (args.length < 3) throw new Error(`Usage: npm run admin -- ${PAID_USAGE}`);
   const currency = args.at(-1).toUpperCase();
-  if (!Object.hasOwn(CURRENCIES, currency))
+  if (!Object.hasOwn(CURRENCIES, currency)) {
     throw new Error(`CURRENCY "${args.at(-1)}" is not a supported currency code.`);
+  }
   const { priceMinor: amountMinor, error } = parsePrice(args.at(-2), currency);
   if (!amountMinor) throw new Error(`AMOUNT "${args.at(-2)}" is not valid. ${error ?? 'It must be more than 0.'}`);
-  // The shell splits a phone number that contains spaces into several arguments.
-  return { identifier: args.slice(0, -2).join(''), amountMinor, currency };
+  return { where: parseOrganiser(args.slice(0, -2)), amountMinor, currency };
 }
 
 async function recordPayout(ctx, { args, print }) {
-  const { identifier, amountMinor, currency } = parsePayoutArguments(args);
+  const { where, amountMinor, currency } = parsePayoutArguments(args);
+  const [identifier] = Object.values(where);
 
   const remainingMinor = await ctx.db.transaction(async (transaction) => {
-    const organiser = await ctx.models.Member.findOne({
-      where: { [Op.or]: { email: identifier.toLowerCase(), phone: identifier, handle: identifier } },
-      lock: transaction.LOCK.NO_KEY_UPDATE,
-      transaction,
-    });
+    const organiser = await ctx.models.Member.findOne({ where, lock: transaction.LOCK.NO_KEY_UPDATE, transaction });
     if (!organiser) throw new Error(`No member has the contact or handle "${identifier}".`);
 
     const balances = await readBalances(ctx, organiser.id, transaction);

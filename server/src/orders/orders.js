@@ -23,5 +23,7 @@ export async function listActiveHolds(ctx, buyerId) {
 
 export async function exportOrders(ctx, buyerId) {
   const orders = await ctx.models.Order.findAll({ where: { buyerId }, order: ['createdAt'] });
-  return { orders: orders.map((order) => ({ ...presentOrder(ctx, order), createdAt: order.createdAt })) };
+  return {
+    orders: orders.map((order) => ({ ...presentOrder(ctx, order), createdAt: order.createdAt, paidAt: order.paidAt })),
+  };
 }

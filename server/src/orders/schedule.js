@@ -6,15 +6,17 @@ export const FIRST_CHECK_DELAY_MS = MINUTE;
 // An attempt that appeared to fail is checked for this long, in case PayPal completes it late.
 const FAILED_CAPTURE_WATCH_MS = HOUR;
 
-// Claiming an order schedules its next check, so a crash loses nothing. The delay doubles up to an hour, except for an
-// unsettled payment that can still get its seats.
+// An unsettled payment that can still get its seats is checked every minute, and its backoff starts when the hold ends.
+const BACKOFF_EXPONENT = `
+  case when status = 'held' and payment_state in ('capturing', 'pending') then 0 else check_count end`;
+
+// Claiming an order schedules its next check, so a crash loses nothing. The delay doubles up to an hour.
 const CLAIM_DUE_ORDERS = `
   with due as materialized (
-    select id from orders where check_at <= $now order by check_at limit $batchSize for no key update skip locked)
-  update orders set check_count = check_count + 1,
-    check_at = $now::timestamptz + interval '1 minute' * case
-      when status = 'held' and payment_state in ('capturing', 'pending') then 1
-      else least(2 ^ least(check_count, 6), 60) end
+    select id, ${BACKOFF_EXPONENT} as exponent from orders
+    where check_at <= $now order by check_at limit $batchSize for no key update skip locked)
+  update orders set check_count = exponent + 1,
+    check_at = $now::timestamptz + interval '1 minute' * least(2 ^ least(exponent, 6), 60)
   from due where orders.id = due.id
   returning orders.id`;
 

@@ -1,5 +1,6 @@
 import { after, HOUR } from '@pinfolk/common/time';
 import { Op } from 'sequelize';
+import { signedOut } from '../errors.js';
 import { readdressImage, swapImages } from '../images/images.js';
 import { lockMember, readMe } from '../members/members.js';
 import { syncPresenceWithProfile } from '../presence/presence.js';
@@ -68,6 +69,7 @@ export async function switchOffLapsedTimers(ctx) {
 }
 
 export async function exportProfile(ctx, memberId) {
-  const { createdAt } = await ctx.models.Member.findByPk(memberId);
-  return { profile: { ...(await readMe(ctx, memberId)), createdAt } };
+  const member = await ctx.models.Member.findByPk(memberId);
+  if (!member) throw signedOut();
+  return { profile: { ...(await readMe(ctx, memberId)), createdAt: member.createdAt } };
 }

@@ -1,18 +1,21 @@
 import { conflict, notFound } from '../errors.js';
 import { addJob } from '../jobs/addJobs.js';
 import { lockMember } from '../members/members.js';
+import { lockMemberEvents } from '../orders/memberEvents.js';
 import { recordAction } from './auditLog.js';
 import { excludeModerator } from './moderators.js';
 import { REPORT_NOT_FOUND } from './queue.js';
 import { getReportable } from './reports.js';
 import { suspendMember } from './suspensions.js';
 
-/** Locks an open report and its owner. The owner is locked first, as in account deletion, to avoid a deadlock. */
+/** Locks the owner's events, the owner and then the open report. Account deletion locks them in the same order. */
 async function lockReport(ctx, moderatorId, reportId, transaction) {
   const { Report } = ctx.models;
   const where = { id: reportId, suspensionId: null, ownerId: excludeModerator(moderatorId) };
   const unlockedReport = await Report.findOne({ where, attributes: ['ownerId'], transaction });
-  const owner = await lockMember(ctx, unlockedReport?.ownerId, transaction);
+  const ownerId = unlockedReport?.ownerId ?? null;
+  await lockMemberEvents(ctx, ownerId, transaction);
+  const owner = await lockMember(ctx, ownerId, transaction);
   const report = await Report.findOne({ where, lock: true, transaction });
   if (!report) throw notFound(REPORT_NOT_FOUND);
   return { report, owner };

@@ -1,7 +1,6 @@
-import { contactSchema } from '@pinfolk/common/schemas/auth';
 import { Op } from 'sequelize';
-import { forbidden, parseInput } from '../errors.js';
-import { contactOf } from '../members/contact.js';
+import { forbidden } from '../errors.js';
+import { contactOf, parseContactArguments } from '../members/contact.js';
 
 /** Throws 403 unless `memberId` is a moderator. */
 export async function requireModerator({ models }, memberId) {
@@ -15,15 +14,8 @@ export async function requireModerator({ models }, memberId) {
  */
 export const excludeModerator = (moderatorId) => ({ [Op.or]: { [Op.ne]: moderatorId, [Op.is]: null } });
 
-function parseContact(args) {
-  // The shell splits a phone number that contains spaces into several arguments.
-  const input = args.join(' ');
-  const isPhoneNumber = /^[+(\d][^@]*$/.test(input);
-  return parseInput(contactSchema, isPhoneNumber ? { phone: input } : { email: input });
-}
-
 async function setModerator({ models }, { args, print }, moderator) {
-  const contact = parseContact(args);
+  const contact = parseContactArguments(args);
   const [rowCount] = await models.Member.update({ moderator }, { where: contact });
   if (rowCount === 0) throw new Error(`No member has the contact ${contactOf(contact)}. They must sign in once first.`);
   print(`${contactOf(contact)} is ${moderator ? 'now' : 'no longer'} a moderator.`);

@@ -64,7 +64,8 @@ async function* batchVenues(records, result, onProgress) {
 export async function importVenues({ db }, records, onProgress) {
   const result = { importedCount: 0, duplicateCount: 0, skippedCount: 0, skipReasons: new Map() };
 
-  await db.transaction(async (transaction) => {
+  // `db.transaction` may run its callback twice, and `records` can be read only once.
+  await db.sequelize.transaction(async (transaction) => {
     await db.lock('venue import', transaction);
     // The stream reads ahead, so the next batch is parsed while PostgreSQL inserts this one.
     const batches = Readable.from(batchVenues(records, result, onProgress));
