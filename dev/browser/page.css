@@ -38,7 +38,7 @@
 
 .desk .panel {
   flex: none;
-  width: 380px;
+  width: 400px;
   height: min(860px, 100vh - 32px);
   border-radius: 22px;
 }
@@ -89,7 +89,7 @@
   box-sizing: border-box;
   display: grid;
   align-content: start;
-  gap: 16px;
+  gap: 14px;
   padding: 20px;
   overflow-y: auto;
   background: var(--card);
@@ -100,6 +100,7 @@
 }
 
 .panel h1 {
+  flex: 1;
   font-size: 21px;
   font-weight: 800;
 }
@@ -123,7 +124,7 @@
   font-weight: 400;
 }
 
-.panel button {
+.panel :is(button, input) {
   padding: 8px 11px;
   border: 0;
   border-radius: 12px;
@@ -131,12 +132,20 @@
   color: inherit;
   font: inherit;
   font-size: 13px;
+}
+
+.panel input {
+  flex: 1;
+  min-width: 0;
+}
+
+.panel button {
   font-weight: 600;
   text-align: left;
   cursor: pointer;
 }
 
-.panel button:active {
+.panel button:is(:active, :disabled) {
   opacity: 0.6;
 }
 

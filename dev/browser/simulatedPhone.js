@@ -1,3 +1,4 @@
+import { moveBy } from '@pinfolk/common/geo';
 import { phoneNumber } from './addresses';
 
 /**
@@ -10,7 +11,23 @@ import { phoneNumber } from './addresses';
 
 export const TOWN_CENTRE = { lat: 41.8835, lng: -87.6285 };
 
-const AT_FIRST = { position: TOWN_CENTRE, permission: 'undetermined', hasFix: true };
+// Phones start apart, so that one's pin does not cover another's own position.
+const PHONE_SPACING_KM = 0.3;
+
+const signInChannel = new BroadcastChannel('sign-in');
+
+const getDefaultConditions = (number) => ({
+  position: number === 1 ? TOWN_CENTRE : moveBy(TOWN_CENTRE, 0, -PHONE_SPACING_KM * (number - 1)),
+  permission: 'undetermined',
+  hasFix: true,
+});
+
+/** Calls `listener` whenever any phone stores new tokens. Returns a function that unsubscribes. */
+export function subscribeToSignIns(listener) {
+  const channel = new BroadcastChannel(signInChannel.name);
+  channel.addEventListener('message', listener);
+  return () => channel.close();
+}
 
 /** One phone's share of this browser's storage. The panel and the phone's frame both see it. */
 export function simulatedPhone(number) {
@@ -28,13 +45,16 @@ export function simulatedPhone(number) {
   };
   const keychain = area('keychain');
   const conditionsKey = `phone${number}:conditions`;
-  const conditions = () => ({ ...AT_FIRST, ...JSON.parse(localStorage.getItem(conditionsKey)) });
+  const conditions = () => ({ ...getDefaultConditions(number), ...JSON.parse(localStorage.getItem(conditionsKey)) });
 
   return {
     storage: area('storage'),
     tokenStore: {
       load: async () => JSON.parse(await keychain.getItem('tokens')),
-      save: (tokens) => keychain.setItem('tokens', JSON.stringify(tokens)),
+      async save(tokens) {
+        await keychain.setItem('tokens', JSON.stringify(tokens));
+        signInChannel.postMessage(number);
+      },
       clear: () => keychain.removeItem('tokens'),
     },
 

@@ -1,7 +1,7 @@
 import { createDevTables } from './devTables.js';
 
-// Mail to the demo residents is dropped, because their hundreds of ticket confirmations would flood the inbox.
-const RESIDENT_EMAIL = /^resident\d+@pinfolk\.example$/;
+// Mail to demo members that have no login is dropped, because their hundreds of notices would flood the inbox.
+const DISCARDED_RECIPIENT = /^(resident|reported)\d+@pinfolk\.example$/;
 
 /**
  * Stands in for the mail and SMS gateways. What it keeps is sealed, so that searching a dump for a contact finds only
@@ -20,7 +20,7 @@ export async function createInbox(db, keys, onSend) {
 
   return {
     async send(message) {
-      if (RESIDENT_EMAIL.test(message.to)) return;
+      if (DISCARDED_RECIPIENT.test(message.to)) return;
       await db.rows('insert into dev.inbox (recipient, message) values ($recipient, $message)', {
         recipient: recipientOf(message.to),
         message: keys.seal('dev-inbox', JSON.stringify(message)),

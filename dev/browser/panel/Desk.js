@@ -1,11 +1,12 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { framedPhoneUrl, phoneNumber } from '../addresses';
 import { PhoneApp } from '../PhoneApp';
+import { subscribeToSignIns } from '../simulatedPhone';
 import { FreshCode } from './FreshCode';
 import { Panel } from './Panel';
 
 // Decided once, since moving the app into or out of a frame would restart it.
-const isWide = window.innerWidth >= 820;
+const isWide = window.innerWidth >= 860;
 
 function WideDesk() {
   const [phones, setPhones] = useState([phoneNumber]);
@@ -23,7 +24,6 @@ function WideDesk() {
       ))}
       <Panel
         phones={phones}
-        restart={(phone) => window.frames[`phone${phone}`].location.reload()}
         onSecondPhone={phones.length === 1 ? () => setPhones([phoneNumber, phoneNumber + 1]) : undefined}
       />
     </div>
@@ -40,7 +40,6 @@ function NarrowDesk() {
         <div className="drawer">
           <Panel
             phones={[phoneNumber]}
-            restart={() => window.location.reload()}
             onSecondPhone={() => window.open(`?phone=${phoneNumber + 1}`)}
           />
         </div>
@@ -54,10 +53,14 @@ function NarrowDesk() {
 
 /** The page around the app: phone frames beside the dev panel or, in a narrow window, the panel behind a tab. */
 export function Desk() {
+  // Remounting FreshCode dismisses the code that a sign-in has just used.
+  const [signInCount, setSignInCount] = useState(0);
+  useEffect(() => subscribeToSignIns(() => setSignInCount((count) => count + 1)), []);
+
   return (
     <>
       {isWide ? <WideDesk /> : <NarrowDesk />}
-      <FreshCode />
+      <FreshCode key={signInCount} />
     </>
   );
 }

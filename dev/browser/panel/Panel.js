@@ -1,26 +1,10 @@
 import { useState } from 'react';
-import { simulatedPhone } from '../simulatedPhone';
-import { advanceClock, signInAs, usePolled } from './devServer';
+import { DemoLogins } from './DemoLogins';
+import { advanceClock, usePolled } from './devServer';
+import { LinkOpener } from './LinkOpener';
 import { Whereabouts } from './Whereabouts';
 
 const JUMPS = { '10 min': 600, '1 hour': 3600, '1 day': 86_400, '1 week': 604_800 };
-
-function Logins({ phone, restart }) {
-  const logins = usePolled('/logins', 10_000)?.items ?? [];
-
-  return (
-    <section>
-      <h2>Sign in as</h2>
-      <div className="logins">
-        {logins.map(({ email, name, role }) => (
-          <button key={email} onClick={() => signInAs(email, simulatedPhone(phone)).then(() => restart(phone))}>
-            <b>{name}</b> <small>{role}</small>
-          </button>
-        ))}
-      </div>
-    </section>
-  );
-}
 
 function Clock() {
   const now = usePolled('/clock')?.now;
@@ -60,26 +44,28 @@ function Inbox() {
   );
 }
 
-/** @param {{ phones: number[], restart: (phone: number) => void, onSecondPhone?: () => void }} props */
-export function Panel({ phones, restart, onSecondPhone }) {
+/** @param {{ phones: number[], onSecondPhone?: () => void }} props */
+export function Panel({ phones, onSecondPhone }) {
   const [chosen, setChosen] = useState();
   const phone = chosen ?? phones.at(-1);
 
   return (
     <aside className="panel">
-      <h1>Dev panel</h1>
-      <div className="choices">
+      <header className="choices">
+        <h1>Dev panel</h1>
         {phones.length > 1 &&
           phones.map((number) => (
             <button key={number} aria-pressed={number === phone} onClick={() => setChosen(number)}>
-              Control phone {number}
+              Phone {number}
             </button>
           ))}
         {onSecondPhone && <button onClick={onSecondPhone}>Open a second phone</button>}
-      </div>
-      <Logins phone={phone} restart={restart} />
+      </header>
+      <small>Sign up with any email address or phone number. Nothing is really sent: the code appears here.</small>
+      <DemoLogins phone={phone} />
       <Whereabouts key={phone} phone={phone} />
       <Clock />
+      <LinkOpener phone={phone} />
       <Inbox />
     </aside>
   );

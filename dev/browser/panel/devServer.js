@@ -1,6 +1,7 @@
 import { createSession } from '@pinfolk/app/services/session';
 import { useEffect, useState } from 'react';
 import { devUrl } from '../addresses';
+import { services } from '../services';
 
 async function callDev(path, body) {
   const post = body && { method: 'POST', headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) };
@@ -27,7 +28,7 @@ export const codeIn = (message) => /^\d{6}/.exec(message.text)?.[0];
 
 /** Signs a phone in as the app itself would: it asks for a code, reads the inbox, and sends the code back. */
 export async function signInAs(email, { storage, tokenStore }) {
-  const session = createSession({ apiUrl: devUrl, storage, tokenStore });
+  const session = createSession({ ...services, apiUrl: devUrl, storage, tokenStore });
   await session.restore();
   if (session.account()) await session.signOut();
   await session.api.post('/auth/request-code', { email });

@@ -7,9 +7,13 @@ export const links = {
 
   /** Adding `#pinfolk://e/…` to the page's address is a link that arrives while the app runs. */
   onOpen(listener) {
-    const onHash = () => listener(window.location.hash.slice(1));
-    window.addEventListener('hashchange', onHash);
-    return () => window.removeEventListener('hashchange', onHash);
+    function handleHashChange() {
+      listener(window.location.hash.slice(1));
+      // Clearing the hash lets the same link arrive again.
+      window.history.replaceState(null, '', window.location.pathname + window.location.search);
+    }
+    window.addEventListener('hashchange', handleHashChange);
+    return () => window.removeEventListener('hashchange', handleHashChange);
   },
 
   open: async (url) => window.open(url, '_blank', 'noopener'),

@@ -54,6 +54,7 @@ function measureFrom(centre) {
 /** Fills the town through the server's own operations, and gives a function that stops its residents. */
 export function openDemoTown(ctx, centre) {
   const at = measureFrom(centre || DOWNTOWN_CHICAGO);
+  console.log('Preparing the demo town.');
   return ctx.db.transaction(async (turn) => {
     await ctx.db.lock('demo town', turn);
     const town = { at, ...(await seedMembers(ctx)) };

@@ -1,6 +1,6 @@
 /** The demo accounts that the dev panel offers. They sign in with a real code, like anyone else. */
 export const DEMO_LOGINS = {
-  member: { email: 'mara@pinfolk.example', name: 'Mara', role: 'Member, with chats and tickets' },
+  member: { email: 'mara@pinfolk.example', name: 'Mara', role: 'Member and attendee' },
   organiser: { email: 'theo@pinfolk.example', name: 'Theo', role: 'Organiser' },
   staff: { email: 'kit@pinfolk.example', name: 'Kit', role: 'Door staff' },
   dater: { email: 'noor@pinfolk.example', name: 'Noor', role: 'Dater' },

@@ -24,6 +24,16 @@ const BIOS = [
   'Film photography, record shops and long walks by the water.',
   'Freelance translator. The person hogging the café socket is me.',
   'In town for a conference until Friday.',
+  'Data analyst who would rather be sailing.',
+  'Our five-a-side team is always one short on Thursdays.',
+  'Law student. Will trade proofreading for coffee.',
+  'I repair pianos, and play them badly.',
+  'Illustrator, usually sketching strangers on the train.',
+  'Accountant for small restaurants. Ask me where to eat.',
+  'Learning to skate at thirty-four.',
+  'Teacher, gardener and keeper of an elderly beagle.',
+  'Sound engineer. My band needs a drummer.',
+  'Here most lunchtimes with a crossword.',
 ];
 
 /** From an open book (0) to a handle and nothing else (4). */

@@ -1,0 +1,18 @@
+import { getPhoneWindow } from '../addresses';
+
+/** Delivers a link to `phone`, as a tap in another app would. */
+export function LinkOpener({ phone }) {
+  function openLink(formData) {
+    getPhoneWindow(phone).location.hash = formData.get('url').trim();
+  }
+
+  return (
+    <section>
+      <h2>Open a link</h2>
+      <form className="choices" action={openLink}>
+        <input required name="url" type="url" aria-label="Link" placeholder="A shared event or a door invitation" />
+        <button>Open</button>
+      </form>
+    </section>
+  );
+}
