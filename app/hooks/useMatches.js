@@ -5,13 +5,13 @@ import { useApi } from '../components/contexts/SessionContext';
 export const UNSEEN_MATCHES_KEY = ['unseenMatches'];
 
 /** Returns the query for the matches that no phone of this member has displayed, as `{ items }`. */
-export function useUnseenMatches({ enabled }) {
+export function useUnseenMatches() {
   const api = useApi();
   const queryClient = useQueryClient();
   const invalidateMatches = () => queryClient.invalidateQueries({ queryKey: UNSEEN_MATCHES_KEY });
   useRealtimeEvent('match:new', invalidateMatches);
   useRealtimeEvent('connect', invalidateMatches);
-  return useQuery({ queryKey: UNSEEN_MATCHES_KEY, queryFn: () => api.get('/dating/matches/unseen'), enabled });
+  return useQuery({ queryKey: UNSEEN_MATCHES_KEY, queryFn: () => api.get('/me/unseen-matches') });
 }
 
 /** @returns {(conversationId: string) => void} A failure is not reported: the match is displayed again next launch. */

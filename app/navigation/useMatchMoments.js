@@ -1,6 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { useDatingProfile } from '../hooks/useDatingProfile';
 import { useMarkMatchSeen, useUnseenMatches } from '../hooks/useMatches';
 
 /**
@@ -10,8 +9,7 @@ import { useMarkMatchSeen, useUnseenMatches } from '../hooks/useMatches';
 export function useMatchMoments() {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { data: profile } = useDatingProfile();
-  const { data: matches } = useUnseenMatches({ enabled: Boolean(profile) });
+  const { data: matches } = useUnseenMatches();
   const markMatchSeen = useMarkMatchSeen();
   const displayedIds = useRef(new Set());
 

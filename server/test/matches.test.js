@@ -11,7 +11,7 @@ const server = await serverForFile();
 const CARD_UNAVAILABLE = { status: 404, code: 'not_found', message: 'This profile is no longer available' };
 
 const getConversationIds = async (member) => (await member.get('/conversations')).items.map(({ id }) => id);
-const getUnseenMatches = async (member) => (await member.get('/dating/matches/unseen')).items;
+const getUnseenMatches = async (member) => (await member.get('/me/unseen-matches')).items;
 const sendRequest = (sender, target) => sender.post('/requests', { toId: target.profile.id, source: 'dating' });
 
 test('a one-sided like is not a match', async () => {

@@ -49,7 +49,6 @@ export async function createMatch(ctx, memberIds, transaction) {
 }
 
 export async function listUnseenMatches(ctx, memberId) {
-  await requireDatingProfile(ctx, memberId);
   const rows = await ctx.db.rows(SELECT_UNSEEN_MATCHES, { memberId });
   const peerIds = rows.map((row) => row.peerId);
   const faces = await readDatingFaces(ctx, peerIds);

@@ -9,7 +9,7 @@ export const routes = [
 
   route('DELETE /dating/swipes/:toId', {}, (ctx, { memberId, params }) => undoPass(ctx, memberId, params.toId)),
 
-  route('GET /dating/matches/unseen', {}, (ctx, { memberId }) => listUnseenMatches(ctx, memberId)),
+  route('GET /me/unseen-matches', {}, (ctx, { memberId }) => listUnseenMatches(ctx, memberId)),
 
   route('POST /dating/matches/:conversationId/seen', {}, (ctx, { memberId, params }) =>
     markMatchSeen(ctx, memberId, params.conversationId),

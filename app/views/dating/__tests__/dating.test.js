@@ -114,7 +114,7 @@ test('a match made while the app was closed is displayed once, and marked seen',
   const { requests } = await renderApp({
     handlers: {
       'GET /dating/profile': () => PROFILE,
-      'GET /dating/matches/unseen': () => ({ items: [{ conversationId: 'chat-1', peer: createCard('P') }] }),
+      'GET /me/unseen-matches': () => ({ items: [{ conversationId: 'chat-1', peer: createCard('P') }] }),
     },
   });
   await screen.findByText(/You and P like each other/);
