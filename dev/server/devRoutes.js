@@ -4,7 +4,7 @@ import { parseInput } from '@pinfolk/server/errors';
 import { answerError } from '@pinfolk/server/http/answerError';
 import express from 'express';
 import { z } from 'zod';
-import { DEMO_LOGINS } from './demo/logins.js';
+import { listDemoLogins } from './demo/logins.js';
 import { runSweeps } from './settle.js';
 import { createStreetMapRouter } from './streetMap.js';
 
@@ -20,7 +20,7 @@ export const devRoutes = (ctx, inbox) =>
     .get('/inbox', async (request, response) => {
       response.json({ items: await inbox.read(parseInput(inboxQuery, request.query).to) });
     })
-    .get('/logins', (request, response) => response.json({ items: Object.values(DEMO_LOGINS) }))
+    .get('/logins', async (request, response) => response.json({ items: await listDemoLogins(ctx) }))
     .get('/clock', (request, response) => response.json({ now: ctx.clock.now() }))
     .post('/clock', express.json(), async (request, response) => {
       await ctx.clock.advance(parseInput(clockBody, request.body).advanceSeconds);

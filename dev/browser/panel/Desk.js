@@ -38,10 +38,7 @@ function NarrowDesk() {
       <PhoneApp />
       {open && (
         <div className="drawer">
-          <Panel
-            phones={[phoneNumber]}
-            onSecondPhone={() => window.open(`?phone=${phoneNumber + 1}`)}
-          />
+          <Panel phones={[phoneNumber]} onSecondPhone={() => window.open(`?phone=${phoneNumber + 1}`)} />
         </div>
       )}
       <button className="drawer-tab" aria-label="Dev panel" aria-expanded={open} onClick={() => setOpen(!open)}>

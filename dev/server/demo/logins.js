@@ -7,3 +7,9 @@ export const DEMO_LOGINS = {
   promoter: { email: 'bea@pinfolk.example', name: 'Bea', role: 'Business owner' },
   moderator: { email: 'iris@pinfolk.example', name: 'Iris', role: 'Moderator' },
 };
+
+/** Returns the demo logins, or none when the database was never seeded. */
+export async function listDemoLogins(ctx) {
+  const isSeeded = (await ctx.models.Member.count({ where: { email: DEMO_LOGINS.moderator.email } })) > 0;
+  return isSeeded ? Object.values(DEMO_LOGINS) : [];
+}
