@@ -3,13 +3,14 @@ import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { HEADER_HEIGHT } from '../constants/layout';
-import { corner, space } from '../constants/theme';
+import { corner, fixed, space } from '../constants/theme';
 import { themedStyles } from './contexts/ThemeContext';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-function ToastCard({ message, detail, icon, tone, onPress }) {
+function ToastCard({ message, detail, icon, isError, onPress }) {
   const styles = useStyles();
+  const contentTone = isError ? fixed.white : 'card';
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 
@@ -19,12 +20,18 @@ function ToastCard({ message, detail, icon, tone, onPress }) {
   }
 
   return (
-    <Pressable role="status" onPress={handlePress} style={[styles.toast, !onPress && styles.passive]}>
-      <Icon name={icon} size={22} tone={tone} />
+    <Pressable
+      role="status"
+      onPress={handlePress}
+      style={[styles.toast, isError && styles.error, !onPress && styles.passive]}
+    >
+      <Icon name={icon} size={20} tone={contentTone} />
       <View style={styles.content}>
-        <Text style={styles.message}>{message}</Text>
+        <Text tone={contentTone} style={styles.message}>
+          {message}
+        </Text>
         {Boolean(detail) && (
-          <Text variant="caption" tone="faint" numberOfLines={2}>
+          <Text variant="caption" tone={contentTone} numberOfLines={2}>
             {detail}
           </Text>
         )}
@@ -40,17 +47,21 @@ export function Toasts() {
   return <Toast type="pinfolk" config={config} topOffset={useSafeAreaInsets().top + HEADER_HEIGHT} />;
 }
 
-const useStyles = themedStyles(({ floating }) => ({
+const useStyles = themedStyles(({ colors, floating }) => ({
   toast: {
     ...floating,
-    width: '92%',
+    maxWidth: '92%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
-    padding: space.lg,
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
     borderRadius: corner.lg,
+    // Inverted, so that it is not mistaken for one of the cards under it.
+    backgroundColor: colors.text,
   },
+  error: { backgroundColor: fixed.red },
   passive: { pointerEvents: 'none' },
-  content: { flex: 1 },
+  content: { flexShrink: 1 },
   message: { fontWeight: '600' },
 }));
