@@ -11,7 +11,8 @@ import { Touchable } from './Touchable';
 /** A list card with an event's cover, start, title and location. `summary` and `tag` (Tag's props) are its last line. */
 export function EventRowLayout({ event, summary, tag, trailing, onPress }) {
   const unbreakableDistance = event.distanceBand?.replace(/ /g, '\u00A0');
-  const locations = [event.venueName, unbreakableDistance, isOnline(event) && 'Online'].filter(Boolean);
+  const onlineLabel = event.venueName ? 'Also online' : 'Online';
+  const locations = [event.venueName, unbreakableDistance, isOnline(event) && onlineLabel].filter(Boolean);
 
   return (
     <Touchable onPress={onPress}>

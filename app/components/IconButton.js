@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
-const TONES = { soft: 'accentText', floating: 'accentText', primary: 'onAccent', plain: 'faint' };
+const TONES = { soft: 'accentText', floating: 'accentText', outlined: 'text', primary: 'onAccent', plain: 'faint' };
 
 /**
  * A round button with no words, so `label` is required. Takes Touchable's props too.
@@ -24,4 +24,5 @@ const useStyles = themedStyles(({ colors, floating }) => ({
   soft: { backgroundColor: colors.accentSoft },
   primary: { backgroundColor: colors.accent },
   floating,
+  outlined: { borderWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
 }));

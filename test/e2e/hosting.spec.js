@@ -17,14 +17,14 @@ test('a new event is saved as a draft once its errors are fixed', async ({ serve
   await phone.openTab('Events');
   await phone.getByRole('tab', { name: 'Hosting' }).click();
   await phone.button('Create an event').click();
-  await phone.getByRole('radio', { name: 'Virtual' }).click();
+  await phone.field('Capacity').fill('1,200');
+  await phone.field('Title').fill('Spanish Conversation Hour');
   await phone.button('Save draft').click();
-  await expect(phone.text('Still to fix: About, Where, Tickets')).toBeVisible();
+  await expect(phone.getByRole('alert')).toBeInViewport();
   await phone.inspect('editor-errors');
 
-  await phone.field('Title').fill('Spanish Conversation Hour');
+  await phone.getByRole('radio', { name: 'Virtual' }).click();
   await phone.field('Join link').fill('meet.example.com/spanish');
-  await phone.field('Capacity').fill('1,200');
   await pickPhoto(phone.button('Add cover'));
   await expect(phone.button('Remove cover')).toBeVisible();
   await phone.button('Save draft').click();

@@ -17,7 +17,7 @@ test("a promotion goes from the editor to another member's map", async ({ server
   const owner = await server.signUp();
   const ownerPhone = await openPhone(owner);
   await openEditor(ownerPhone);
-  await expect(ownerPhone.button('Choose a place')).toBeVisible();
+  await expect(ownerPhone.button('Place: Search, or drop a pin')).toBeVisible();
   await ownerPhone.inspect('promotion-editor-empty');
 
   await ownerPhone.field('Business name').fill('Crumb Bakery');
@@ -28,7 +28,7 @@ test("a promotion goes from the editor to another member's map", async ({ server
   await expect(
     ownerPhone.getByRole('group', { name: 'Preview' }).getByAltText('Picture of Crumb Bakery'),
   ).toBeVisible();
-  await ownerPhone.button('Choose a place').click();
+  await ownerPhone.button('Place: Search, or drop a pin').click();
   await pickPlace(ownerPhone, 'foundry markt', MARKET.name);
   await ownerPhone.getByRole('radio', { name: '30 days' }).click();
   await ownerPhone.inspect('promotion-editor-placement');

@@ -1,11 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { Text } from '../Text';
+import { useInvalidFieldRef } from './FormBody';
 
 /** A field's label above it, and below it the error (or else the hint) and any `counter`. */
 export function FieldFrame({ label, hint, error, counter, style, children }) {
+  const viewRef = useInvalidFieldRef(Boolean(error));
+
   return (
-    <View style={[styles.frame, style]}>
+    <View ref={viewRef} style={[styles.frame, style]}>
       {Boolean(label) && (
         <Text variant="control" tone="muted">
           {label}

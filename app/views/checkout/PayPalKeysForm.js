@@ -2,8 +2,9 @@ import { payPalKeysSchema } from '@pinfolk/common/schemas/payments';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useServices } from '../../components/contexts/ServicesContext';
+import { FormBody } from '../../components/form/FormBody';
 import { TextField } from '../../components/form/TextField';
-import { Body, Footer } from '../../components/Screen';
+import { Footer } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useConnectPayPal } from '../../hooks/usePayee';
@@ -30,7 +31,7 @@ export function PayPalKeysForm({ onConnected, children }) {
 
   return (
     <>
-      <Body>
+      <FormBody form={form}>
         {children}
         <Section
           title="Your PayPal keys"
@@ -66,7 +67,7 @@ export function PayPalKeysForm({ onConnected, children }) {
             />
           </Card>
         </Section>
-      </Body>
+      </FormBody>
       <Footer>
         <Button sends label="Connect PayPal" onPress={handleConnect} />
       </Footer>

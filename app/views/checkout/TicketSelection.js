@@ -5,9 +5,10 @@ import { SECOND } from '@pinfolk/common/time';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Card, RowsCard } from '../../components/Card';
+import { FormBody } from '../../components/form/FormBody';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
-import { Body, Footer } from '../../components/Screen';
+import { Footer } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useMe } from '../../hooks/useMe';
@@ -42,7 +43,7 @@ export function TicketSelection({ event, previousOrder, onSubmit }) {
 
   return (
     <>
-      <Body>
+      <FormBody form={form}>
         <RowsCard>
           <EventSummaryRow event={event} />
         </RowsCard>
@@ -70,7 +71,7 @@ export function TicketSelection({ event, previousOrder, onSubmit }) {
           />
         </Card>
         <Notice icon="time">Your seats are held for 10 minutes while you pay.</Notice>
-      </Body>
+      </FormBody>
       <Footer>
         <TotalLine lines={lines} currency={event.currency} />
         <Button sends icon="logo-paypal" label="Pay with PayPal" disabled={seatCount === 0} onPress={handlePay} />

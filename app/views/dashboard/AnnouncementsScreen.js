@@ -3,10 +3,11 @@ import { announcementSchema } from '@pinfolk/common/schemas/dashboard';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useDialog } from '../../components/contexts/DialogContext';
+import { FormBody } from '../../components/form/FormBody';
 import { TextField } from '../../components/form/TextField';
 import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
-import { Body, Footer, Screen } from '../../components/Screen';
+import { Footer, Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useAnnouncements, useSendAnnouncement } from '../../hooks/useDashboard';
@@ -56,7 +57,7 @@ export function AnnouncementsScreen({ route }) {
 
   return (
     <Screen title="Announcements">
-      <Body>
+      <FormBody form={form}>
         <Notice icon="lock-closed">
           Ticket holders get it by email or text message. You never see their contact details, and they never see yours.
         </Notice>
@@ -80,7 +81,7 @@ export function AnnouncementsScreen({ route }) {
             />
           )}
         </Loaded>
-      </Body>
+      </FormBody>
       <Footer>
         <Button sends icon="megaphone" label="Send announcement" onPress={handleSend} />
       </Footer>

@@ -5,7 +5,8 @@ import { Footer } from '../../components/Screen';
 
 export function OrganiserFooter({ event: { id, status } }) {
   const navigation = useNavigation();
-  const openScreen = (name) => navigation.navigate(name, { eventId: id });
+  // The dashboard links back here, so `pop` keeps the two from stacking up.
+  const openScreen = (name) => navigation.navigate(name, { eventId: id }, { pop: true });
 
   return (
     <Footer style={styles.footer}>

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { FormBody } from '../../components/form/FormBody';
 import { Notice } from '../../components/Notice';
-import { Body, Footer } from '../../components/Screen';
+import { Footer } from '../../components/Screen';
 import { space } from '../../constants/theme';
 import { AboutSection } from './AboutSection';
-import { ErrorSummary } from './ErrorSummary';
 import { TicketsSection } from './TicketsSection';
 import { TimeSection } from './TimeSection';
 import { useEventForm } from './useEventForm';
@@ -18,7 +18,7 @@ export function EventForm({ initialEvent }) {
 
   return (
     <>
-      <Body>
+      <FormBody form={form}>
         {!isPublished && <Notice icon="lock-closed">Only you can see this event until you publish it.</Notice>}
         <AboutSection form={form} />
         <VenueSection form={form} />
@@ -28,9 +28,8 @@ export function EventForm({ initialEvent }) {
         {savedEvent?.status === 'draft' && (
           <Button sends kind="softDanger" label="Delete draft" onPress={actions.deleteDraft} />
         )}
-      </Body>
+      </FormBody>
       <Footer>
-        <ErrorSummary form={form} />
         {isPublished ? (
           <Button sends label="Save changes" onPress={actions.saveChanges} />
         ) : (

@@ -23,6 +23,6 @@ export function HereForFilter({ value, onChange }) {
   }
 
   return (
-    <IconButton kind={value ? 'primary' : 'floating'} icon="options" label="Filter people" onPress={chooseFilter} />
+    <IconButton kind={value ? 'primary' : 'outlined'} icon="options" label="Filter people" onPress={chooseFilter} />
   );
 }

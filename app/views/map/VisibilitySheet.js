@@ -61,7 +61,7 @@ export function VisibilitySheet({ onClose }) {
           sends
           icon="locate"
           title="Rough position"
-          subtitle={`To within about ${me.roughPosition ? '1 km' : '100 m'}`}
+          subtitle={me.roughPosition ? 'Shown to about 1 km' : 'Off. Shown to about 100 m.'}
           value={me.roughPosition}
           onChange={actions.setRoughPosition}
         />

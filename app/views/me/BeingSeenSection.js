@@ -44,8 +44,8 @@ export function BeingSeenSection({ form }) {
           name="roughPosition"
           icon="locate"
           title="Rough position"
-          whenOn="Your pin is within about 1 km"
-          whenOff="Your pin is within about 100 m"
+          whenOn="Shown to about 1 km"
+          whenOff="Off. Shown to about 100 m."
         />
         <TimedSwitch
           form={form}

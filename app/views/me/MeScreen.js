@@ -51,7 +51,7 @@ export function MeScreen({ navigation }) {
           <Row
             icon="settings"
             title="Settings"
-            subtitle="Notifications, blocked users and your data"
+            subtitle="Notifications, privacy and account"
             onPress={open('Settings')}
           />
         </RowsCard>

@@ -1,7 +1,8 @@
 import { profileSchema } from '@pinfolk/common/schemas/profile';
 import { Button } from '../../components/Button';
+import { FormBody } from '../../components/form/FormBody';
 import { Notice } from '../../components/Notice';
-import { Body, Footer, Screen } from '../../components/Screen';
+import { Footer, Screen } from '../../components/Screen';
 import { useEditProfile, useMe } from '../../hooks/useMe';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUnsavedWarning } from '../../hooks/useUnsavedWarning';
@@ -32,7 +33,7 @@ export function ProfileScreen({ navigation, route }) {
 
   return (
     <Screen title="Profile and Privacy">
-      <Body>
+      <FormBody form={form}>
         {route.params?.welcome && (
           <Notice icon="lock-closed">Welcome. Everything starts hidden, and it stays so until you switch it on.</Notice>
         )}
@@ -40,7 +41,7 @@ export function ProfileScreen({ navigation, route }) {
         <BeingSeenSection form={form} />
         <DetailsSection form={form} />
         <LinksSection form={form} />
-      </Body>
+      </FormBody>
       <Footer>
         <Button sends label="Save" onPress={save} />
       </Footer>

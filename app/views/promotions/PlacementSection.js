@@ -2,8 +2,7 @@ import { PROMOTION_LIMITS } from '@pinfolk/common/schemas/promotions';
 import { useController } from 'react-hook-form';
 import { Card } from '../../components/Card';
 import { ChoiceField } from '../../components/form/ChoiceField';
-import { FieldFrame } from '../../components/form/FieldFrame';
-import { Row } from '../../components/Row';
+import { PickerField } from '../../components/form/PickerField';
 import { Section } from '../../components/Section';
 import { usePickPlace } from '../../hooks/usePickPlace';
 import { formatCount } from '../../utils/format';
@@ -31,18 +30,15 @@ function PlaceField({ control }) {
   }
 
   return (
-    <FieldFrame
+    <PickerField
       label="Place"
+      icon="location"
+      placeholder="Search, or drop a pin"
+      valueText={hasPlace && (placeName.field.value ?? 'A pin on the map')}
       hint="Everyone nearby sees exactly this spot. It never follows you."
       error={lat.fieldState.error && 'Choose where the business is'}
-    >
-      <Row
-        icon="location"
-        title={hasPlace ? (placeName.field.value ?? 'A pin on the map') : 'Choose a place'}
-        lines={2}
-        onPress={handlePress}
-      />
-    </FieldFrame>
+      onPress={handlePress}
+    />
   );
 }
 

@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button';
 import { RowsCard } from '../../components/Card';
 import { useDialog } from '../../components/contexts/DialogContext';
+import { FormBody } from '../../components/form/FormBody';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
-import { Body, Footer } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { Footer } from '../../components/Screen';
 import { useEditPromotion } from '../../hooks/usePromotions';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUnsavedWarning } from '../../hooks/useUnsavedWarning';
@@ -29,27 +29,6 @@ const EMPTY_PROMOTION = {
   placeName: null,
   days: 7,
 };
-
-const FIELD_LABELS = {
-  name: 'name',
-  category: 'category',
-  text: 'description',
-  imageId: 'picture',
-  link: 'link',
-  lat: 'place',
-  days: 'how long it runs',
-};
-
-/** Names the invalid fields beside the submit button, because their own messages may be scrolled out of view. */
-function ErrorSummary({ errors }) {
-  const invalidFields = Object.keys(FIELD_LABELS).filter((name) => errors[name]);
-  if (invalidFields.length === 0) return null;
-  return (
-    <Text variant="caption" tone="danger" centred>
-      Please check: {invalidFields.map((name) => FIELD_LABELS[name]).join(', ')}
-    </Text>
-  );
-}
 
 /** Edits `promotion`, or creates one when it is null. */
 export function PromotionForm({ promotion }) {
@@ -86,7 +65,7 @@ export function PromotionForm({ promotion }) {
 
   return (
     <>
-      <Body>
+      <FormBody form={form}>
         {promotion ? (
           <RowsCard>
             <Row
@@ -105,9 +84,8 @@ export function PromotionForm({ promotion }) {
         <PromotionPreview control={form.control} />
         <BusinessSection form={form} />
         <PlacementSection form={form} isActive={Boolean(promotion)} />
-      </Body>
+      </FormBody>
       <Footer>
-        <ErrorSummary errors={form.formState.errors} />
         <Button sends label={promotion ? 'Save changes' : 'Publish'} onPress={handleSave} />
       </Footer>
     </>

@@ -2,6 +2,7 @@ import { REPORT_REASONS } from '@pinfolk/common/schemas/reports';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { RowsCard } from '../../components/Card';
+import { useInvalidFieldRef } from '../../components/form/FormBody';
 import { Notice } from '../../components/Notice';
 import { RadioRow } from '../../components/RadioRow';
 import { Section } from '../../components/Section';
@@ -11,11 +12,12 @@ const QUESTION = 'What is wrong?';
 
 export function ReasonField({ control }) {
   const { field, fieldState } = useController({ control, name: 'reason' });
+  const errorRef = useInvalidFieldRef(Boolean(fieldState.error));
 
   return (
     <Section title={QUESTION}>
       {fieldState.error && (
-        <Notice role="alert" icon="alert-circle" mood="danger">
+        <Notice ref={errorRef} role="alert" icon="alert-circle" mood="danger">
           {fieldState.error.message}
         </Notice>
       )}

@@ -1,8 +1,9 @@
 import { REPORT_DETAILS_LIMIT, reportSchema } from '@pinfolk/common/schemas/reports';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { FormBody } from '../../components/form/FormBody';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
 import { Body, Footer, Screen } from '../../components/Screen';
@@ -16,23 +17,16 @@ import { ReasonField } from './ReasonField';
 function ReportForm({ kind, targetId, onSent }) {
   const form = useSchemaForm(reportSchema, { kind, targetId, reason: '', details: '' });
   const sendReport = useReport();
-  const scrollViewRef = useRef(null);
   useUnsavedWarning(Boolean(form.formState.dirtyFields.details));
 
-  const submitForm = form.submit(async (values) => {
+  const handleSubmit = form.submit(async (values) => {
     await sendReport(values);
     onSent();
   });
 
-  function handleSubmit() {
-    // The error for a missing reason is at the top, which typing the details scrolls out of view.
-    if (!form.getValues('reason')) scrollViewRef.current.scrollTo({ y: 0 });
-    return submitForm();
-  }
-
   return (
     <>
-      <Body ref={scrollViewRef}>
+      <FormBody form={form}>
         <Notice icon="lock-closed">
           Moderators get a copy of {REPORT_KIND_LABELS[kind].evidence}. Nobody is told who reported it.
         </Notice>
@@ -46,7 +40,7 @@ function ReportForm({ kind, targetId, onSent }) {
             limit={REPORT_DETAILS_LIMIT}
           />
         </Card>
-      </Body>
+      </FormBody>
       <Footer>
         <Button sends icon="flag" label="Send report" onPress={handleSubmit} />
       </Footer>

@@ -1,5 +1,6 @@
 import { Button } from '../../../components/Button';
-import { Body, Footer, Screen } from '../../../components/Screen';
+import { FormBody } from '../../../components/form/FormBody';
+import { Footer, Screen } from '../../../components/Screen';
 import { useDatingProfile, useDatingProfileActions } from '../../../hooks/useDatingProfile';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useUnsavedWarning } from '../../../hooks/useUnsavedWarning';
@@ -21,9 +22,9 @@ export function DatingEditorScreen({ navigation, route }) {
 
   return (
     <Screen title={title}>
-      <Body>
+      <FormBody form={form}>
         <Fields form={form} />
-      </Body>
+      </FormBody>
       <Footer>
         <Button sends label="Save" onPress={saveSection} />
       </Footer>

@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { themedStyles } from '../../../components/contexts/ThemeContext';
-import { Body, Footer, Screen } from '../../../components/Screen';
+import { FormBody } from '../../../components/form/FormBody';
+import { Footer, Screen } from '../../../components/Screen';
 import { corner, space } from '../../../constants/theme';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { useDatingProfileActions } from '../../../hooks/useDatingProfile';
@@ -74,9 +75,9 @@ export function DatingSetupScreen({ navigation }) {
       subtitle={`Step ${stepIndex + 1} of ${STEPS.length} · ${title}`}
       below={<StepIndicator stepIndex={stepIndex} />}
     >
-      <Body key={stepIndex}>
+      <FormBody key={stepIndex} form={form}>
         <Fields form={form} />
-      </Body>
+      </FormBody>
       <Footer style={styles.footer}>
         {stepIndex > 0 && <Button kind="soft" label="Previous" onPress={showPreviousStep} />}
         {stepIndex < STEPS.length - 1 ? (
