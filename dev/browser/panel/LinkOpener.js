@@ -8,7 +8,7 @@ export function LinkOpener({ phone }) {
 
   return (
     <section>
-      <h2>Open a link</h2>
+      <h2>Open a link on phone {phone}</h2>
       <form className="choices" action={openLink}>
         <input required name="url" type="url" aria-label="Link" placeholder="A shared event or a door invitation" />
         <button>Open</button>

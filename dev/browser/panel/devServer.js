@@ -1,6 +1,7 @@
 import { createSession } from '@pinfolk/app/services/session';
 import { useEffect, useState } from 'react';
 import { devUrl } from '../addresses';
+import { broadcastClockChange } from '../clockChanges';
 import { services } from '../services';
 
 async function callDev(path, body) {
@@ -22,7 +23,10 @@ export function usePolled(path, everyMs = 1000) {
   return answer;
 }
 
-export const advanceClock = (advanceSeconds) => callDev('/clock', { advanceSeconds });
+export async function advanceClock(advanceSeconds) {
+  const { now } = await callDev('/clock', { advanceSeconds });
+  broadcastClockChange(now);
+}
 
 export const codeIn = (message) => /^\d{6}/.exec(message.text)?.[0];
 
