@@ -40,7 +40,7 @@ test('Discover uses a searched place when location is denied', async ({ server, 
   await expect(phone.heading('Where should we look?')).toBeVisible();
   await phone.inspect('discover-no-location');
 
-  await phone.button('Search a place').click();
+  await phone.button('Choose a place').click();
   await pickPlace(phone, 'Chicago');
   await expect(getEventRow(phone, event.title)).toBeVisible();
 });

@@ -53,7 +53,7 @@ function Results({ filters, onClearFilters }) {
       empty={<NoEvents filters={filters} onClearFilters={onClearFilters} />}
       keyboardDismissMode="on-drag"
       renderItem={({ item }) => (
-        <EventRow event={item} onPress={() => navigation.navigate('Event', { eventId: item.id })} />
+        <EventRow event={item} onPress={() => navigation.navigate('Event', { eventId: item.id, summary: item })} />
       )}
     />
   );

@@ -19,7 +19,7 @@ export function LocationPrompt() {
         message="Looking for events does not show you to anyone."
         action={needsPermission ? { label: 'Use my location', onPress: requestPermission } : undefined}
       >
-        <Button kind="plain" icon="search" label="Search a place" onPress={searchPlace} />
+        <Button kind="plain" label="Choose a place" onPress={searchPlace} />
       </EmptyState>
     </Body>
   );

@@ -7,7 +7,9 @@ import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
+import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
+import { useOnline } from '../../hooks/useConnection';
 import { useEventTickets } from '../../hooks/useEventTickets';
 import { GuestListRow } from '../guests/GuestListRow';
 import { TicketTypeList } from './TicketTypeList';
@@ -38,10 +40,29 @@ function HolderRows({ event }) {
   );
 }
 
-export function EventDetails({ event }) {
+/** The sections that need more than an event's summary. */
+function FullEventSections({ event }) {
   const navigation = useNavigation();
-  const statusNotice = STATUS_NOTICES[event.removed ? 'removed' : event.status];
   const openReport = () => navigation.navigate('Report', { kind: 'event', targetId: event.id, name: event.title });
+
+  return (
+    <>
+      {['draft', 'published'].includes(event.status) && <TicketTypeList event={event} />}
+      {Boolean(event.description) && (
+        <Section title="About">
+          <Text selectable tone="muted">
+            {event.description}
+          </Text>
+        </Section>
+      )}
+      {!event.mine && <Button small kind="plain" icon="flag" label="Report this event" onPress={openReport} />}
+    </>
+  );
+}
+
+export function EventDetails({ event, isSummary }) {
+  const isOnline = useOnline();
+  const statusNotice = STATUS_NOTICES[event.removed ? 'removed' : event.status];
 
   return (
     <>
@@ -60,15 +81,8 @@ export function EventDetails({ event }) {
       {statusNotice && <Notice {...statusNotice} />}
       {event.status === 'published' && <HolderRows event={event} />}
       <EventFacts event={event} />
-      {['draft', 'published'].includes(event.status) && <TicketTypeList event={event} />}
-      {Boolean(event.description) && (
-        <Section title="About">
-          <Text selectable tone="muted">
-            {event.description}
-          </Text>
-        </Section>
-      )}
-      {!event.mine && <Button small kind="plain" icon="flag" label="Report this event" onPress={openReport} />}
+      {isSummary && isOnline && <Spinner />}
+      {!isSummary && <FullEventSections event={event} />}
     </>
   );
 }

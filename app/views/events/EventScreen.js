@@ -6,9 +6,17 @@ import { CoverScrollView } from './CoverScrollView';
 import { EventDetails } from './EventDetails';
 import { OrganiserFooter } from './OrganiserFooter';
 
+function EventFooter({ event }) {
+  if (event.mine) return <OrganiserFooter event={event} />;
+  return event.status === 'published' ? <BookingFooter event={event} /> : null;
+}
+
+/** Route params: `{ eventId, summary? }`. `summary`, from a pin or a list, is shown while loading and offline. */
 export function EventScreen({ route }) {
-  const query = useEvent(route.params.eventId);
-  const event = query.data;
+  const { eventId, summary } = route.params;
+  const query = useEvent(eventId);
+  const isSummary = query.isPending;
+  const event = isSummary ? summary : query.data;
 
   if (!event || query.error?.status === 404) {
     return (
@@ -20,10 +28,9 @@ export function EventScreen({ route }) {
   return (
     <Screen>
       <CoverScrollView key={event.id} event={event}>
-        <EventDetails event={event} />
+        <EventDetails event={event} isSummary={isSummary} />
       </CoverScrollView>
-      {event.mine && <OrganiserFooter event={event} />}
-      {!event.mine && event.status === 'published' && <BookingFooter event={event} />}
+      {!isSummary && <EventFooter event={event} />}
     </Screen>
   );
 }

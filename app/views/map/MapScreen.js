@@ -38,7 +38,7 @@ export function MapScreen({ navigation }) {
 
   function openItem(item) {
     setClusterIds(null);
-    if (item.layer === 'events') navigation.navigate('Event', { eventId: item.id });
+    if (item.layer === 'events') navigation.navigate('Event', { eventId: item.id, summary: item.data });
     else setSelectedItem(item);
   }
 

@@ -44,7 +44,7 @@ export function getEmptyNotice({ activeLayers }, { radiusKm, setRadiusKm }) {
   const subject = layerNames.length === Object.keys(LAYERS).length ? 'Nothing' : `No ${layerNames.join(' or ')}`;
   return {
     icon: 'telescope',
-    text: `${subject} within ${radiusKm} km`,
+    text: `${subject} within ${radiusKm}\u00A0km`,
     action: widerRadiusKm && {
       label: `Try ${widerRadiusKm} km`,
       kind: 'soft',

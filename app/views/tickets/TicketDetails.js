@@ -42,7 +42,7 @@ export function TicketDetails({ ticket }) {
         <Row
           icon="information-circle"
           title="About this event"
-          onPress={() => navigation.navigate('Event', { eventId }, { pop: true })}
+          onPress={() => navigation.navigate('Event', { eventId, summary: ticket.event }, { pop: true })}
         />
         {ticket.status === 'valid' && (
           <Row icon="cloud-done" title="Saved on this phone" subtitle="Works with no signal" />
