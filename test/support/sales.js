@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
-import { mintTokens } from '@pinfolk/server/auth/tokens';
 import { findViolations } from '@pinfolk/server/orders/audit';
-import { createClient } from './client.js';
 import { createTicketType, publishEvent } from './events.js';
+import { signInAll } from './sessions.js';
 
 const INSERT_MEMBERS = `
   insert into members (id, email, handle, created_at)
@@ -11,18 +10,11 @@ const INSERT_MEMBERS = `
   returning id, email`;
 
 /** Returns clients for `count` new members. It bypasses the sign-in flow, which is too slow for dozens of buyers. */
-export async function createMembers({ url, ctx: { db, models } }, count) {
-  const members = await db.rows(INSERT_MEMBERS, { count });
-  const sessions = await models.Session.bulkCreate(
-    members.map(({ id }) => ({ memberId: id, refreshedAt: new Date() })),
-  );
-  const tokenPairs = sessions.map((session) => mintTokens(session.id, null));
-  await models.TokenPair.bulkCreate(tokenPairs.map(({ row }) => row));
-  return tokenPairs.map(({ tokens }, index) => ({
-    ...createClient(url, tokens.accessToken),
-    ...tokens,
-    ...members[index],
-  }));
+export async function createMembers(server, count) {
+  const members = await server.ctx.db.rows(INSERT_MEMBERS, { count });
+  const memberIds = members.map((member) => member.id);
+  const clients = await signInAll(server, memberIds);
+  return clients.map((client, index) => ({ ...client, email: members[index].email }));
 }
 
 /**
