@@ -1,10 +1,10 @@
 import { once } from 'node:events';
-import http from 'node:http';
 import { authenticate } from './auth/authenticate.js';
 import { openDatabase } from './db/database.js';
 import { migrate } from './db/migrate.js';
 import { features } from './features.js';
 import { createApi } from './http/createApi.js';
+import { createHttpServer } from './http/createHttpServer.js';
 import { createLimiter } from './http/limiter.js';
 import { startWorker } from './jobs/startWorker.js';
 import { createKeyring } from './keyring.js';
@@ -50,13 +50,13 @@ export async function createServer(surroundings) {
   ctx.live = await createLive(ctx, authenticate);
   const api = createApi(ctx, authenticate);
   const worker = await startWorker(ctx);
-  const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
+  const httpServer = createHttpServer(api, { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
 
   return {
     ctx,
     api,
 
-    /** @param {http.RequestListener} [handler] The API, or something that wraps it. */
+    /** @param {import('node:http').RequestListener} [handler] The API, or something that wraps it. */
     async listen(handler = api) {
       ctx.live.attach(httpServer.on('request', handler));
       await once(httpServer.listen({ port: PORT, host: HOST, backlog: 4096 }), 'listening');
