@@ -5,8 +5,7 @@ export const KM_PER_DEGREE = (Math.PI * EARTH_RADIUS_KM) / 180;
 export const RADII_KM = [0.5, 1, 5, 25];
 export const FINE_CELL_KM = 0.1;
 export const ROUGH_CELL_KM = 1;
-
-const BANDS_KM = [1, 2, 5, 10, 25];
+export const BANDS_KM = [1, 2, 5, 10, 25];
 
 const radians = (degrees) => (degrees * Math.PI) / 180;
 const sixDecimals = (degrees) => Math.round(degrees * 1e6) / 1e6 + 0; // Adding 0 turns -0 into 0.

@@ -11,12 +11,16 @@ export function getCellColumns(position, isRough) {
 }
 
 /** Returns the columns that are denormalised from `profile`. */
-export const getProfileColumns = (profile) => ({
-  card: mapFace(profile),
-  isRough: profile.roughPosition,
-  visibleUntil: profile.onMapUntil,
-  linksUntil: profile.broadcastUntil,
-});
+export function getProfileColumns(profile) {
+  const { links = null, ...card } = mapFace(profile);
+  return {
+    card,
+    links,
+    isRough: profile.roughPosition,
+    visibleUntil: profile.onMapUntil,
+    linksUntil: profile.broadcastUntil,
+  };
+}
 
 /** Returns an SQL condition that holds if the `presences` row named `alias` has not expired at `$now`. */
 export const isLiveSql = (alias) => `(

@@ -10,6 +10,7 @@ export function defineModels(sequelize) {
     geohash: TEXT,
     updatedAt: DATE,
     card: JSON,
+    links: JSON,
     isRough: BOOLEAN,
     visibleUntil: DATE,
     linksUntil: DATE,

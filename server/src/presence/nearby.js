@@ -3,7 +3,7 @@ import { LIMITS } from '@pinfolk/common/limits';
 import { notBlockedSql } from '../blocks/blocks.js';
 import { batched } from '../db/batched.js';
 import { isLiveSql } from './columns.js';
-import { presentPerson } from './presenter.js';
+import { PERSON_JSON } from './presenter.js';
 import { addViewer } from './viewers.js';
 
 const IS_VISIBLE_TO_VIEWER = `
@@ -11,16 +11,23 @@ const IS_VISIBLE_TO_VIEWER = `
   and person.member_id <> viewer.member_id
   and ${notBlockedSql('viewer.member_id', 'person.member_id')}`;
 
-const PRESENCE_COLUMNS = 'person.card, person.lat, person.lng, person.links_until as "linksUntil"';
+const PERSON_COLUMNS = `
+  person.card, person.links, person.links_until, person.lat, person.lng, person.vector <-> viewer.vector as chord`;
 
 // The radius applies after the limit. As an index condition it makes the planner read and sort every row in range, in
 // place of the nearest-neighbour scan. Ties are ordered by id, because index order would reveal who moved last.
 // The extra row shows whether the result is truncated.
 const FIND_NEAREST = `
-  select search.ordinal::int, viewer.lat, viewer.lng, (
-    select coalesce(json_agg(sorted), '[]') from (
-      select card, lat, lng, "linksUntil" from (
-        select person.member_id, person.vector <-> viewer.vector as chord, ${PRESENCE_COLUMNS}
+  select search.ordinal::int, result.*
+  from unnest($viewerIds::uuid[], $maxChords::float8[]) with ordinality as search (viewer_id, max_chord, ordinal)
+  join presences viewer on viewer.member_id = search.viewer_id and ${isLiveSql('viewer')}
+  cross join lateral (
+    select array_to_string((array_agg(${PERSON_JSON}))[:${LIMITS.pinsPerLayer}], ',') as "peopleJson",
+      to_json((array_agg(member_id))[:${LIMITS.pinsPerLayer}]) as "personIds",
+      count(*) > ${LIMITS.pinsPerLayer} as more
+    from (
+      select * from (
+        select person.member_id, ${PERSON_COLUMNS}
         from presences person
         where ($hereFor::text is null or person.here_for = $hereFor) and ${IS_VISIBLE_TO_VIEWER}
         order by chord
@@ -29,19 +36,21 @@ const FIND_NEAREST = `
       where chord <= search.max_chord
       order by chord, member_id
     ) sorted
-  ) as presences
-  from unnest($viewerIds::uuid[], $maxChords::float8[]) with ordinality as search (viewer_id, max_chord, ordinal)
-  join presences viewer on viewer.member_id = search.viewer_id and ${isLiveSql('viewer')}`;
+    having count(*) > 0
+  ) result`;
 
 const FIND_FOR_VIEWERS = `
-  select viewer.member_id as "viewerId", json_build_object('lat', viewer.lat, 'lng', viewer.lng) as "viewerCell",
-    ${PRESENCE_COLUMNS}
-  from presences viewer, presences person
-  where viewer.member_id = any($viewerIds::uuid[]) and ${isLiveSql('viewer')}
-    and person.member_id = $personId and ${IS_VISIBLE_TO_VIEWER}
-    and person.vector <-> viewer.vector <= ${chordLength(RADII_KM.at(-1))}`;
+  select "viewerId", ${PERSON_JSON}::json as person from (
+    select viewer.member_id as "viewerId", ${PERSON_COLUMNS}
+    from presences viewer, presences person
+    where viewer.member_id = any($viewerIds::uuid[]) and ${isLiveSql('viewer')}
+      and person.member_id = $personId and ${IS_VISIBLE_TO_VIEWER}
+  ) visible
+  where chord <= ${chordLength(RADII_KM.at(-1))}`;
 
-/** Resolves to the viewer's `lat` and `lng` and the nearest `presences`, or to undefined if the viewer has no presence. */
+const EMPTY_RESULT = { peopleJson: '', personIds: [], more: false };
+
+// Several batches run at once, so that PostgreSQL searches while this process sends responses.
 const findNearest = batched(
   async ({ db, clock }, searches) => {
     const rows = await db.rows(FIND_NEAREST, {
@@ -51,20 +60,21 @@ const findNearest = batched(
       now: clock.now(),
     });
     const rowsByOrdinal = new Map(rows.map((row) => [row.ordinal, row]));
-    return searches.map((_, index) => rowsByOrdinal.get(index + 1));
+    return searches.map((_, index) => rowsByOrdinal.get(index + 1) ?? EMPTY_RESULT);
   },
-  { laneOf: ({ hereFor }) => hereFor, size: 32 },
+  { laneOf: ({ hereFor }) => hereFor, size: 16, concurrency: 3 },
 );
 
-/** Lists the people nearest to the viewer's own presence. The list is empty if the viewer has none. */
-export async function listNearbyPeople(ctx, viewerId, { radiusKm, hereFor }) {
-  const { presences = [], ...viewerCell } = (await findNearest(ctx, { viewerId, radiusKm, hereFor })) ?? {};
-  const now = ctx.clock.now();
-  const items = presences.slice(0, LIMITS.pinsPerLayer).map((presence) => presentPerson(presence, viewerCell, now));
-  addViewer(ctx, viewerId, items);
-  return { items, more: presences.length > items.length };
+/**
+ * Lists the people nearest to the viewer's own presence. The list is empty if the viewer has none.
+ * @returns {Promise<string>} `{ items, more }` as JSON text. Parsing the cards would double this process's CPU time.
+ */
+export async function listNearbyPeopleAsJson(ctx, viewerId, { radiusKm, hereFor }) {
+  const { peopleJson, personIds, more } = await findNearest(ctx, { viewerId, radiusKm, hereFor });
+  addViewer(ctx, viewerId, personIds);
+  return `{"items":[${peopleJson}],"more":${more}}`;
 }
 
-/** Returns the presence of `personId` once for each of `viewerIds` that may see it, with `viewerId` and `viewerCell`. */
-export const findPresenceForViewers = ({ db, clock }, personId, viewerIds) =>
+/** Returns `{ viewerId, person }` for each of `viewerIds` that may see the presence of `personId`. */
+export const findPersonForViewers = ({ db, clock }, personId, viewerIds) =>
   db.rows(FIND_FOR_VIEWERS, { personId, viewerIds, now: clock.now() });

@@ -1,5 +1,5 @@
 import { getCellColumns, getProfileColumns, isLiveSql } from './columns.js';
-import { findPresenceForViewers } from './nearby.js';
+import { findPersonForViewers } from './nearby.js';
 import { presentPosition } from './presenter.js';
 
 const DELETE_EXPIRED = `
@@ -7,7 +7,7 @@ const DELETE_EXPIRED = `
   where member_id in (select member_id from presences where not ${isLiveSql('presences')} for update skip locked)
   returning member_id as id`;
 
-const PUBLIC_COLUMNS = ['card', 'lat', 'lng'];
+const PUBLIC_COLUMNS = ['card', 'links', 'lat', 'lng'];
 
 export async function removePresence({ db, live, models }, memberId, transaction) {
   const rowCount = await models.Presence.destroy({ where: { memberId }, transaction });
@@ -38,8 +38,8 @@ export async function syncPresenceWithProfile(ctx, profile, transaction) {
  * @returns {Promise<{ lat: number, lng: number, distanceBand: string } | null>}
  */
 export async function findVisiblePosition(ctx, viewerId, personId) {
-  const [presence] = await findPresenceForViewers(ctx, personId, [viewerId]);
-  return presence ? presentPosition(presence, presence.viewerCell) : null;
+  const [visible] = await findPersonForViewers(ctx, personId, [viewerId]);
+  return visible ? presentPosition(visible.person) : null;
 }
 
 /** Removes two members from each other's open maps. Call it after their block has committed. */

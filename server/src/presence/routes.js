@@ -1,7 +1,7 @@
 import { position } from '@pinfolk/common/schemas/nearby';
 import { nearbyPeopleQuery } from '@pinfolk/common/schemas/presence';
 import { route } from '../http/route.js';
-import { listNearbyPeople } from './nearby.js';
+import { listNearbyPeopleAsJson } from './nearby.js';
 import { withdrawPresence } from './presence.js';
 import { publishPresence } from './publish.js';
 
@@ -12,9 +12,9 @@ export const routes = [
 
   route('DELETE /presence', {}, (ctx, { memberId }) => withdrawPresence(ctx, memberId)),
 
-  route('GET /nearby/people', { query: nearbyPeopleQuery }, (ctx, { memberId, query }) =>
-    listNearbyPeople(ctx, memberId, query),
-  ),
+  route('GET /nearby/people', { query: nearbyPeopleQuery }, async (ctx, { memberId, query, response }) => {
+    response.type('json').send(await listNearbyPeopleAsJson(ctx, memberId, query));
+  }),
 ];
 
 export const socketEvents = { 'presence:update': { body: position, handle: handlePosition } };

@@ -1,5 +1,4 @@
-import { findPresenceForViewers } from './nearby.js';
-import { presentPerson } from './presenter.js';
+import { findPersonForViewers } from './nearby.js';
 import { getViewerIds, removeViewer } from './viewers.js';
 
 const sendUpdate = ({ live }, viewerId, { gone = [], changed = [] }) =>
@@ -25,8 +24,8 @@ export const signals = {
   async presenceChanged(ctx, personId) {
     const viewerIds = getViewerIds(ctx, personId);
     if (viewerIds.length === 0) return;
-    for (const { viewerId, viewerCell, ...presence } of await findPresenceForViewers(ctx, personId, viewerIds)) {
-      sendUpdate(ctx, viewerId, { changed: [presentPerson(presence, viewerCell, ctx.clock.now())] });
+    for (const { viewerId, person } of await findPersonForViewers(ctx, personId, viewerIds)) {
+      sendUpdate(ctx, viewerId, { changed: [person] });
     }
   },
 };

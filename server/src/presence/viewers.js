@@ -20,13 +20,13 @@ function getViewerIndex({ db }) {
   return nextIndex;
 }
 
-/** Records that `people` were returned to `viewerId`. */
-export function addViewer(ctx, viewerId, people) {
+/** Records that `personIds` were returned to `viewerId`. */
+export function addViewer(ctx, viewerId, personIds) {
   const { current } = getViewerIndex(ctx);
-  for (const { id } of people) {
-    const viewerIds = current.get(id);
+  for (const personId of personIds) {
+    const viewerIds = current.get(personId);
     if (viewerIds) viewerIds.add(viewerId);
-    else current.set(id, new Set([viewerId]));
+    else current.set(personId, new Set([viewerId]));
   }
 }
 

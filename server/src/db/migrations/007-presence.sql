@@ -1,4 +1,4 @@
--- One row for each member who is on the map now. `card` and the three columns after it are denormalised from the
+-- One row for each member who is on the map now. `card` and the four columns after it are denormalised from the
 -- profile, in the transaction of each profile edit, so that neither a search nor a move needs a join.
 create table presences (
   member_id uuid primary key references members on delete cascade,
@@ -8,6 +8,8 @@ create table presences (
   vector cube not null generated always as (unit_vector(lat, lng)) stored,
   updated_at timestamptz not null,
   card json not null,
+  -- Separate from `card`, because it expires at `links_until`.
+  links json,
   is_rough boolean not null,
   visible_until timestamptz,
   links_until timestamptz,
