@@ -4,14 +4,14 @@ import { createServer } from './src/createServer.js';
 import { createPayPal } from './src/gateways/paypal.js';
 import { createHttpSms } from './src/gateways/sms.js';
 import { createSmtpMail } from './src/gateways/smtp.js';
-import { createLog } from './src/log.js';
+import { createBufferedStdout, createLog } from './src/log.js';
 import { runProgram } from './src/runProgram.js';
 import { readSettings } from './src/settings.js';
 
 await runProgram(async () => {
   dotenv.config({ quiet: true });
   const settings = readSettings(process.env);
-  const log = createLog();
+  const log = createLog(createBufferedStdout());
   const server = await createServer({
     settings,
     log,

@@ -9,6 +9,12 @@ const describeError = (error) => ({
 });
 
 /**
+ * Returns standard output with a buffer, which saves a system call on each request. The buffer is flushed on exit, so
+ * only SIGKILL can lose the last 100 ms of lines.
+ */
+export const createBufferedStdout = () => pino.destination({ sync: false, minLength: 4096, periodicFlush: 100 });
+
+/**
  * The server's log. Pass an error as `{ error }`.
  * @param {import('pino').DestinationStream} [destination] Standard output by default.
  */
