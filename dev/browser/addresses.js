@@ -19,6 +19,3 @@ export const isFramed = query.has('framed');
 export const showsStreets = query.get('streets') !== 'off';
 
 export const framedPhoneUrl = (phone) => `?${new URLSearchParams({ ...Object.fromEntries(query), phone, framed: '' })}`;
-
-/** Returns the window that runs `phone`: its frame in the wide layout, and this window in the narrow one. */
-export const getPhoneWindow = (phone) => window.frames[`phone${phone}`] ?? window;

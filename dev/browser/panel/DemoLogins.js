@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { getPhoneWindow } from '../addresses';
 import { simulatedPhone } from '../simulatedPhone';
 import { signInAs, usePolled } from './devServer';
 
 const POLL_INTERVAL_MS = 10_000;
 
 /** Signs `phone` in to a demo account. Renders nothing when the database has no demo town. */
-export function DemoLogins({ phone }) {
+export function DemoLogins({ phone, runWithAppStopped }) {
   const logins = usePolled('/logins', POLL_INTERVAL_MS)?.items ?? [];
   const [pendingEmail, setPendingEmail] = useState(null);
   const [errorMessage, setErrorMessage] = useState(null);
@@ -15,8 +14,8 @@ export function DemoLogins({ phone }) {
     setPendingEmail(email);
     setErrorMessage(null);
     try {
-      await signInAs(email, simulatedPhone(phone));
-      getPhoneWindow(phone).location.reload();
+      // A running app would react to the end of its session by erasing the new tokens.
+      await runWithAppStopped(phone, () => signInAs(email, simulatedPhone(phone)));
     } catch (error) {
       setErrorMessage(error.message);
     } finally {

@@ -10,6 +10,12 @@ const isWide = window.innerWidth >= 860;
 
 function WideDesk() {
   const [phones, setPhones] = useState([phoneNumber]);
+  const [stoppedPhone, setStoppedPhone] = useState(null);
+
+  async function runWithAppStopped(phone, task) {
+    setStoppedPhone(phone);
+    await task().finally(() => setStoppedPhone(null));
+  }
 
   return (
     <div className="desk">
@@ -18,12 +24,13 @@ function WideDesk() {
           key={phone}
           name={`phone${phone}`}
           title={`Phone ${phone}`}
-          src={framedPhoneUrl(phone)}
+          src={phone === stoppedPhone ? 'about:blank' : framedPhoneUrl(phone)}
           allow="camera"
         />
       ))}
       <Panel
         phones={phones}
+        runWithAppStopped={runWithAppStopped}
         onSecondPhone={phones.length === 1 ? () => setPhones([phoneNumber, phoneNumber + 1]) : undefined}
       />
     </div>
@@ -32,13 +39,24 @@ function WideDesk() {
 
 function NarrowDesk() {
   const [open, setOpen] = useState(false);
+  const [isAppStopped, setIsAppStopped] = useState(false);
+
+  async function runWithAppStopped(_phone, task) {
+    setIsAppStopped(true);
+    await task().finally(() => setIsAppStopped(false));
+    setOpen(false);
+  }
 
   return (
     <>
-      <PhoneApp />
+      {!isAppStopped && <PhoneApp />}
       {open && (
         <div className="drawer">
-          <Panel phones={[phoneNumber]} onSecondPhone={() => window.open(`?phone=${phoneNumber + 1}`)} />
+          <Panel
+            phones={[phoneNumber]}
+            runWithAppStopped={runWithAppStopped}
+            onSecondPhone={() => window.open(`?phone=${phoneNumber + 1}`)}
+          />
         </div>
       )}
       <button className="drawer-tab" aria-label="Dev panel" aria-expanded={open} onClick={() => setOpen(!open)}>

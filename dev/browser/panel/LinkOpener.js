@@ -1,4 +1,5 @@
-import { getPhoneWindow } from '../addresses';
+/** Returns the window that runs `phone`: its frame in the wide layout, and this window in the narrow one. */
+const getPhoneWindow = (phone) => window.frames[`phone${phone}`] ?? window;
 
 /** Delivers a link to `phone`, as a tap in another app would. */
 export function LinkOpener({ phone }) {

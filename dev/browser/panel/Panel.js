@@ -44,8 +44,13 @@ function Inbox() {
   );
 }
 
-/** @param {{ phones: number[], onSecondPhone?: () => void }} props */
-export function Panel({ phones, onSecondPhone }) {
+/**
+ * @param {object} props
+ * @param {number[]} props.phones
+ * @param {(phone: number, task: () => Promise<void>) => Promise<void>} props.runWithAppStopped
+ * @param {() => void} [props.onSecondPhone]
+ */
+export function Panel({ phones, runWithAppStopped, onSecondPhone }) {
   const [chosen, setChosen] = useState();
   const phone = chosen ?? phones.at(-1);
 
@@ -62,7 +67,7 @@ export function Panel({ phones, onSecondPhone }) {
         {onSecondPhone && <button onClick={onSecondPhone}>Open a second phone</button>}
       </header>
       <small>Sign up with any email address or phone number. Nothing is really sent: the code appears here.</small>
-      <DemoLogins phone={phone} />
+      <DemoLogins phone={phone} runWithAppStopped={runWithAppStopped} />
       <Whereabouts key={phone} phone={phone} />
       <Clock />
       <LinkOpener phone={phone} />
