@@ -50,18 +50,17 @@ export function Toasts() {
 const useStyles = themedStyles(({ colors, floating }) => ({
   toast: {
     ...floating,
-    maxWidth: '92%',
+    width: '92%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderRadius: corner.lg,
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: corner.md,
     // Inverted, so that it is not mistaken for one of the cards under it.
     backgroundColor: colors.text,
   },
   error: { backgroundColor: fixed.red },
   passive: { pointerEvents: 'none' },
-  content: { flexShrink: 1 },
+  content: { flex: 1 },
   message: { fontWeight: '600' },
 }));

@@ -13,7 +13,7 @@ import { describeTicketStatus } from './ticketStatus';
 // The card is white in both themes, for the scanner, so its text always uses the day palette.
 const { colors } = day;
 
-const COVER_SCRIM = ['transparent', fixed.scrim];
+const COVER_SCRIM = ['transparent', fixed.scrim, fixed.scrim];
 
 function TicketStatus({ label, mood, icon, detail, iconSize }) {
   const color = colors[MOODS[mood].tone];

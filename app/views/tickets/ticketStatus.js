@@ -11,7 +11,7 @@ function getCancelledLabel({ event, refund }) {
   return refund === 'refunded' ? 'Refunded' : 'Cancelled';
 }
 
-/** Returns the `{ label, mood, icon, detail }` to display for a used or cancelled ticket, and undefined for a valid one. */
+/** Returns the `{ label, mood, icon, detail }` of a used, cancelled or past ticket, and otherwise undefined. */
 export function describeTicketStatus(ticket) {
   if (ticket.status === 'checked_in') {
     const detail = `${formatDay(ticket.checkedInAt)} at ${formatTime(ticket.checkedInAt)}`;
@@ -20,6 +20,9 @@ export function describeTicketStatus(ticket) {
   if (ticket.status === 'cancelled') {
     const detail = REFUND_DETAILS[ticket.refund] ?? 'This ticket no longer gets you in.';
     return { label: getCancelledLabel(ticket), mood: 'danger', icon: 'close-circle', detail };
+  }
+  if (ticket.event.status === 'ended') {
+    return { label: 'Ended', mood: 'neutral', icon: 'time', detail: 'This event is over.' };
   }
   return undefined;
 }
