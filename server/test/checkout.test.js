@@ -98,14 +98,14 @@ describe('holding seats', () => {
     const ticketType = { salesStart: new Date(salesStart), salesEnd: new Date(salesEnd) };
     const { buyer, event } = await createSale(server, { ticketType });
     const clock = t.mock.method(server.ctx.clock, 'now');
-    const holdAt = (time) => {
+    const holdSeatsAt = (time) => {
       clock.mock.mockImplementation(() => new Date(time));
       return holdSeats(buyer, event);
     };
 
-    await assert.rejects(holdAt(salesStart - 1000), { status: 409, code: 'sales_not_open' });
-    assert.equal((await holdAt(salesStart)).status, 'held');
-    await assert.rejects(holdAt(salesEnd), { status: 409, code: 'sales_closed' });
+    await assert.rejects(holdSeatsAt(salesStart - 1000), { status: 409, code: 'sales_not_open' });
+    assert.equal((await holdSeatsAt(salesStart)).status, 'held');
+    await assert.rejects(holdSeatsAt(salesEnd), { status: 409, code: 'sales_closed' });
   });
 
   test('a lapsed hold releases its seats before any sweep runs', async () => {

@@ -109,6 +109,11 @@ describe('the CSV export', () => {
     assert.deepEqual(names, ['Zoë van Dijk', '测试', 'A, "B"', "'=1+1", "'@SUM(1)", "'007", unnamedBuyer.handle]);
   });
 
+  test('quotes a name with a semicolon, which a spreadsheet could split into a formula', async () => {
+    const response = await requestCsv(await sellNamedTickets(['a;=1+1']));
+    assert.match(await response.text(), /^"a;=1\+1",/m);
+  });
+
   test('gives a ticket’s price, status and check-in time in the event’s time zone', async () => {
     const sale = await sellNamedTickets(['Ada']);
     const scan = createOfflineScan(sale.tickets[0].code, new Date('2024-01-16T01:42:00Z'));

@@ -112,7 +112,7 @@ describe('event:stats reaches the organiser', () => {
 });
 
 describe('an announcement', () => {
-  const announce = (organiser, event, text = 'Use the side entrance') =>
+  const sendAnnouncement = (organiser, event, text = 'Use the side entrance') =>
     organiser.post(`/events/${event.id}/announcements`, { text });
 
   async function countDeliveries({ email }) {
@@ -131,29 +131,29 @@ describe('an announcement', () => {
     await buyTickets(buyers[0], event, { qty: 2 });
     await organiser.post(`/orders/${(await buyTickets(buyers[1], event)).order.id}/refund`);
 
-    assert.equal((await announce(organiser, event)).recipientCount, 1);
+    assert.equal((await sendAnnouncement(organiser, event)).recipientCount, 1);
     await server.finishJobs();
     assert.deepEqual(await Promise.all(buyers.map(countDeliveries)), [1, 0]);
   });
 
   test('is rejected when it is empty or too long', async () => {
     const { organiser, event } = await createSale(server);
-    await assertInvalid(announce(organiser, event, ' '), 'text');
-    await assertInvalid(announce(organiser, event, '🎷'.repeat(LIMITS.announcement + 1)), 'text');
+    await assertInvalid(sendAnnouncement(organiser, event, ' '), 'text');
+    await assertInvalid(sendAnnouncement(organiser, event, '🎷'.repeat(LIMITS.announcement + 1)), 'text');
   });
 
   test('is rejected when nobody holds a ticket', async () => {
     const { organiser, event } = await createSale(server);
-    await assert.rejects(announce(organiser, event), { status: 409, code: 'no_holders' });
+    await assert.rejects(sendAnnouncement(organiser, event), { status: 409, code: 'no_holders' });
   });
 
   test('is limited to LIMITS.announcementsPerDay in any 24 hours', async () => {
     const { organiser, event } = await createSoldEvent();
-    const requests = Array.from({ length: LIMITS.announcementsPerDay + 2 }, () => announce(organiser, event));
+    const requests = Array.from({ length: LIMITS.announcementsPerDay + 2 }, () => sendAnnouncement(organiser, event));
     assert.deepEqual(await countStatuses(requests), { 200: LIMITS.announcementsPerDay, 429: 2 });
 
     await server.advance(DAY);
-    const { id } = await announce(organiser, event);
+    const { id } = await sendAnnouncement(organiser, event);
     assert.equal((await organiser.get(`/events/${event.id}/announcements`)).items[0].id, id);
   });
 });

@@ -36,7 +36,7 @@ describe('creating an event', () => {
     assert.deepEqual([venueName, lat], [undefined, undefined]);
   });
 
-  const withTypes = (...overrides) => ({ ticketTypes: overrides.map(createTicketType) });
+  const overrideTypes = (...overrides) => ({ ticketTypes: overrides.map(createTicketType) });
   const INVALID_INPUTS = [
     ['a blank title', 'title', { title: '  ' }],
     ['a capacity over the limit', 'capacity', { capacity: 100_001 }, /to 100,000/],
@@ -48,11 +48,11 @@ describe('creating an event', () => {
     ['a hybrid event with no join URL', 'joinUrl', { mode: 'hybrid' }],
     ['a javascript: join URL', 'joinUrl', { mode: 'virtual', joinUrl: 'javascript:alert(1)' }],
     ['an unknown cover', 'coverId', { coverId: randomUUID() }],
-    ['a price in NGN', 'ticketTypes.0.currency', withTypes({ currency: 'NGN' })],
-    ['a price of TWD 99.50', 'ticketTypes.0.priceMinor', withTypes({ currency: 'TWD', priceMinor: 99.5 })],
-    ['two currencies', 'ticketTypes.1.currency', withTypes({}, { currency: 'EUR' })],
-    ['sales that open after the end', 'ticketTypes.0.salesStart', withTypes({ salesStart: '2090-01-01T10:00' })],
-    ['21 ticket types', 'ticketTypes', withTypes(...Array(21).fill({})), /at most 20 ticket types/],
+    ['a price in NGN', 'ticketTypes.0.currency', overrideTypes({ currency: 'NGN' })],
+    ['a price of TWD 99.50', 'ticketTypes.0.priceMinor', overrideTypes({ currency: 'TWD', priceMinor: 99.5 })],
+    ['two currencies', 'ticketTypes.1.currency', overrideTypes({}, { currency: 'EUR' })],
+    ['sales that open after the end', 'ticketTypes.0.salesStart', overrideTypes({ salesStart: '2090-01-01T10:00' })],
+    ['21 ticket types', 'ticketTypes', overrideTypes(...Array(21).fill({})), /at most 20 ticket types/],
   ];
   for (const [description, field, overrides, messagePattern] of INVALID_INPUTS) {
     test(`rejects ${description}, naming ${field}`, () =>

@@ -86,15 +86,15 @@ test('results match a brute-force haversine search anywhere on Earth', async () 
   const ids = await insertMembers(LIMITS.pinsPerLayer + 20);
   await server.ctx.models.Presence.truncate();
 
-  const signedNumber = (limit) => integer({ min: -1e6, max: 1e6 }).map((value) => (value / 1e6) * limit);
+  const createNumberArbitrary = (limit) => integer({ min: -1e6, max: 1e6 }).map((value) => (value / 1e6) * limit);
   const scenarios = record({
     centre: record({
-      lat: oneof(signedNumber(89), constantFrom(0, 70, 89.5, -89.5)),
-      lng: oneof(signedNumber(180), constantFrom(0, 180, -179.999)),
+      lat: oneof(createNumberArbitrary(89), constantFrom(0, 70, 89.5, -89.5)),
+      lng: oneof(createNumberArbitrary(180), constantFrom(0, 180, -179.999)),
     }),
     radiusKm: constantFrom(...RADII_KM),
     spreadFactor: constantFrom(0.5, 1.2, 2),
-    offsets: array(record({ east: signedNumber(1), north: signedNumber(1) }), {
+    offsets: array(record({ east: createNumberArbitrary(1), north: createNumberArbitrary(1) }), {
       minLength: ids.length,
       maxLength: ids.length,
     }),

@@ -30,6 +30,20 @@ test('a socket that ignores the rate limit is disconnected', async () => {
   assert.ok(await socket.closed());
 });
 
+test('a socket is disconnected when its session ends between the token check and the connection', async (t) => {
+  const member = await server.signUp();
+  const { rows: runQuery } = server.ctx.db;
+  t.mock.method(server.ctx.db, 'rows', async (sql, ...args) => {
+    const rows = await runQuery(sql, ...args);
+    if (sql.includes('access_hash')) await server.guest.post('/auth/sign-out', { refreshToken: member.refreshToken });
+    return rows;
+  });
+
+  const socket = await member.connect();
+
+  assert.ok(await socket.closed());
+});
+
 test('a frame over the JSON size limit disconnects the socket', async () => {
   const socket = await (await server.signUp()).connect();
 

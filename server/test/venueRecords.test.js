@@ -20,8 +20,8 @@ for (const text of ['', 'n/a', '52.519.951', '1,234.5', '0x10', 'Infinity']) {
 
 test('parseDegrees reads any coordinate written with a decimal comma', () => {
   const degrees = fc.integer({ min: -180e7, max: 180e7 }).map((units) => units / 1e7);
-  const roundTrips = (value) => parseDegrees(String(value).replace('.', ',')) === value;
-  fc.assert(fc.property(degrees, roundTrips), { seed: 1 });
+  const isParsedExactly = (value) => parseDegrees(String(value).replace('.', ',')) === value;
+  fc.assert(fc.property(degrees, isParsedExactly), { seed: 1 });
 });
 
 const geometries = {

@@ -17,7 +17,11 @@ const NUMBER_OR_DATE_PATTERN = /^\d[\d\s.,:/%e-]*$/i;
 const STATUS_LABELS = { valid: 'Not checked in', checked_in: 'Checked in', cancelled: 'Cancelled' };
 const REFUND_LABELS = { pending: 'Refund on its way', refused: 'Refund owed', refunded: 'Refunded' };
 
-const formatRows = (rows) => `${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+// Spreadsheets can also split on a semicolon or a tab, which would start a new cell at the formula in `a;=1+1`.
+const hasOtherDelimiter = (value) => /[;\t]/.test(value);
+
+const formatRows = (rows) =>
+  `${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN, quotes: hasOtherDelimiter })}\r\n`;
 
 /** Prefixes an apostrophe to text that a spreadsheet would convert, such as `007` to 7 or `1-2` to a date. */
 const markAsText = (text) => (NUMBER_OR_DATE_PATTERN.test(text) ? `'${text}` : text);

@@ -4,23 +4,24 @@ import { DATING_DEFAULTS, datingProfileSchema } from '@pinfolk/common/schemas/da
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import { forbidden, invalid, parseInput } from '../errors.js';
 import { readdressImage, swapImages } from '../images/images.js';
+import { lockMember } from '../members/members.js';
 import { getAge } from './age.js';
 import { readDatingFaces } from './faces.js';
 import { presentOwnProfile } from './presenter.js';
 
-export const findDatingProfile = ({ models }, memberId, queryOptions) =>
-  models.DatingProfile.findOne({ where: { memberId }, ...queryOptions });
+export const findDatingProfile = ({ models }, memberId, transaction) =>
+  models.DatingProfile.findOne({ where: { memberId }, transaction });
 
 /** Throws 403 when the member has no profile. Only an adult can create one, so this is each route's age check. */
 export async function requireDatingProfile(ctx, memberId, transaction) {
-  const profile = await findDatingProfile(ctx, memberId, { transaction });
+  const profile = await findDatingProfile(ctx, memberId, transaction);
   if (!profile) throw forbidden('not_dating', `Set up dating first. It is for people aged ${MIN_DATING_AGE} or over.`);
   return profile;
 }
 
 /** Returns the member's own profile, or null. */
 export async function readOwnProfile(ctx, memberId, transaction) {
-  const profile = await findDatingProfile(ctx, memberId, { transaction });
+  const profile = await findDatingProfile(ctx, memberId, transaction);
   if (!profile) return null;
   const faces = await readDatingFaces(ctx, [memberId], transaction);
   return presentOwnProfile(faces.get(memberId), profile);
@@ -45,9 +46,8 @@ function mergeUpdate(ctx, stored, update) {
 /** Creates the member's profile or applies a partial `update`. Pausing also revokes the photos' URLs. */
 export const saveDatingProfile = (ctx, memberId, update) =>
   ctx.db.transaction(async (transaction) => {
-    // A first save has no row to lock.
-    await ctx.db.lock(`dating-profile:${memberId}`, transaction);
-    const stored = await findDatingProfile(ctx, memberId, { lock: transaction.LOCK.NO_KEY_UPDATE, transaction });
+    await lockMember(ctx, memberId, transaction);
+    const stored = await findDatingProfile(ctx, memberId, transaction);
     const values = mergeUpdate(ctx, stored, update);
 
     const photoChange = { from: stored?.photoIds ?? [], to: values.photoIds };
@@ -67,6 +67,6 @@ export async function exportDatingProfile(ctx, memberId) {
 }
 
 export async function listDeletionNotices(ctx, memberId, transaction) {
-  const profile = await findDatingProfile(ctx, memberId, { transaction });
+  const profile = await findDatingProfile(ctx, memberId, transaction);
   return profile ? [{ code: 'dating_profile', message: 'Your dating profile, likes and matches will be erased.' }] : [];
 }

@@ -6,6 +6,7 @@ import { conflict, notFound } from '../errors.js';
 import { findEvent, findOwnEvent } from '../events/events.js';
 import { presentEventSummary } from '../events/presenter.js';
 import { getEventStatus } from '../events/status.js';
+import { lockMember } from '../members/members.js';
 import { signalEventChanged } from '../seats/seats.js';
 import { presentStaff } from './presenter.js';
 import { buildStaffCondition } from './staff.js';
@@ -58,7 +59,7 @@ export async function readInvitation(ctx, memberId, token) {
 /** Makes `memberId` door staff. A member who can already scan the event leaves the invitation unused. */
 export function acceptInvitation(ctx, memberId, token) {
   return ctx.db.transaction(async (transaction) => {
-    await ctx.db.lock(`door invitations ${memberId}`, transaction);
+    await lockMember(ctx, memberId, transaction);
     const { invitation, event, canScan } = await findInvitation(ctx, memberId, token, transaction);
     if (!canScan) {
       await invitation.update({ memberId, joinedAt: ctx.clock.now() }, { transaction });

@@ -4,7 +4,7 @@ import { randomId } from '../db/columns.js';
 const { BOOLEAN, DATE, TEXT, UUID } = DataTypes;
 
 export function defineModels(sequelize) {
-  const { Event, Member } = sequelize.models;
+  const { Member } = sequelize.models;
 
   const DoorStaff = sequelize.define(
     'DoorStaff',
@@ -24,7 +24,6 @@ export function defineModels(sequelize) {
     conflict: BOOLEAN,
   });
 
-  DoorStaff.belongsTo(Event, { as: 'event', foreignKey: 'eventId' });
   DoorStaff.belongsTo(Member, { as: 'member', foreignKey: 'memberId' });
   Scan.belongsTo(Member, { as: 'scanner', foreignKey: 'scannedBy' });
 }

@@ -58,7 +58,9 @@ export const routes = [
     acceptInvitation(ctx, memberId, params.token),
   ),
 
-  route('GET /me/staffed-events', {}, (ctx, { memberId }) => listStaffedEvents(ctx, memberId)),
+  route('GET /me/staffed-events', { query: pageQuery }, (ctx, { memberId, query }) =>
+    listStaffedEvents(ctx, memberId, query.cursor),
+  ),
 
   route('GET /door/:token', { public: true }, (ctx, { params, response }) =>
     sendInvitationPage(response, params.token),

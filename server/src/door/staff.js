@@ -1,7 +1,7 @@
 import { before, DAY } from '@pinfolk/common/time';
 import { Op } from 'sequelize';
-import { PAGE_SIZE } from '../db/paging.js';
 import { findOwnEvent } from '../events/events.js';
+import { findEventPage } from '../events/paging.js';
 import { presentEventSummary } from '../events/presenter.js';
 import { presentStaff } from './presenter.js';
 
@@ -31,20 +31,17 @@ export async function removeStaff(ctx, organiserId, eventId, staffId) {
   ctx.live.signal('eventChanged', { eventId });
 }
 
-/** Returns the soonest events that `memberId` is door staff of. An event stays listed for a day after its end. */
-export async function listStaffedEvents(ctx, memberId) {
-  const { DoorStaff, Event } = ctx.models;
-  const staff = await DoorStaff.findAll({
-    where: { memberId },
-    include: {
-      model: Event.scope('withCover'),
-      as: 'event',
-      where: { status: ['published', 'ended'], removedAt: null, endAt: { [Op.gt]: before(ctx.clock.now(), DAY) } },
-    },
-    order: [['event', 'startAt']],
-    limit: PAGE_SIZE,
+/** Returns a page of the events that `memberId` is door staff of, soonest first, until a day after their end. */
+export async function listStaffedEvents(ctx, memberId, cursor) {
+  const { rows, next } = await findEventPage(ctx, {
+    conditions: [
+      'id in (select event_id from door_staff where member_id = $memberId)',
+      `status in ('published', 'ended') and removed_at is null and end_at > $minEndAt`,
+    ],
+    bind: { memberId, minEndAt: before(ctx.clock.now(), DAY) },
+    cursor,
   });
-  return { items: staff.map(({ event }) => presentEventSummary(ctx, event)) };
+  return { items: rows.map((row) => presentEventSummary(ctx, row)), next };
 }
 
 export const deleteExpiredInvitations = ({ models, clock }) =>

@@ -41,7 +41,7 @@ export async function sendChangeNotice(ctx, { memberId, eventId, revision }) {
   await sendToMember(ctx, memberId, { subject: `${event.title} has changed`, text: lines.join('\n') });
 }
 
-/** Job: tells one holder that the event is cancelled. */
+/** Job: notifies one holder that the event is cancelled. */
 export async function sendCancellationNotice(ctx, { memberId, eventId }) {
   const event = await ctx.models.Event.findByPk(eventId);
   if (!event) return;

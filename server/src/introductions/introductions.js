@@ -22,7 +22,7 @@ function resolveCodeOwnerId(ctx, viewerId, code) {
   return payload.personId;
 }
 
-/** Returns the map face of the owner of `code`, with no position, and stores an introduction. The owner is not told. */
+/** Returns the map face of the owner of `code`, with no position, and stores an introduction. The owner is not notified. */
 export async function createIntroduction(ctx, viewerId, code) {
   const personId = resolveCodeOwnerId(ctx, viewerId, code);
   const person = await ctx.models.Member.scope('withProfile').findOne({ where: { id: personId, suspendedAt: null } });

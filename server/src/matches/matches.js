@@ -23,16 +23,6 @@ const MARK_UNMATCHED = `
   where sender.member_id = any($memberIds) and target.member_id = any($memberIds) and sender.id <> target.id
   on conflict (from_id, to_id) do update set unmatched = true`;
 
-/**
- * Serialises writes between two members, so that the later of two concurrent likes reads the earlier, and prevents
- * the deletion of either profile until `transaction` ends.
- */
-export async function lockDatingPair(ctx, memberIds, transaction) {
-  await lockPair(ctx, memberIds, transaction);
-  const lock = transaction.LOCK.KEY_SHARE;
-  await ctx.models.DatingProfile.findAll({ where: { memberId: memberIds }, attributes: ['id'], lock, transaction });
-}
-
 /** Opens the pair's dating conversation and returns its id. Both get an unseen match, and `match:new` on commit. */
 export async function createMatch(ctx, memberIds, transaction) {
   const conversationId = await connectPair(ctx, { memberIds, source: 'dating' }, transaction);
@@ -70,7 +60,7 @@ export const unmatchPair = (ctx, memberId, conversationId) =>
     if (source !== 'dating') throw conflict('not_a_match', 'Only a dating chat can be unmatched');
 
     const memberIds = [memberId, peerId];
-    await lockDatingPair(ctx, memberIds, transaction);
+    await lockPair(ctx, memberIds, transaction);
     await ctx.db.rows(MARK_UNMATCHED, { memberIds, now: ctx.clock.now() }, transaction);
     await endConversation(ctx, conversationId, transaction);
   });

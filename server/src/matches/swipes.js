@@ -4,7 +4,8 @@ import { findConversationBetween } from '../chat/conversations.js';
 import { findProfileOwnerId } from '../dating/faces.js';
 import { findDatingProfile, requireDatingProfile } from '../dating/profile.js';
 import { conflict, notFound } from '../errors.js';
-import { createMatch, lockDatingPair } from './matches.js';
+import { lockPair } from '../requests/pairs.js';
+import { createMatch } from './matches.js';
 
 // Preferences are not rechecked: a like is valid even if they changed after the card was dealt.
 const SELECT_SWIPEABLE_CARD = `
@@ -37,7 +38,8 @@ const createCardNotFoundError = () => notFound('This profile is no longer availa
 export const saveSwipe = (ctx, memberId, { toId, liked }) =>
   ctx.db.transaction(async (transaction) => {
     const memberIds = [memberId, await findProfileOwnerId(ctx, toId, transaction)];
-    await lockDatingPair(ctx, memberIds, transaction);
+    // With this lock, the later of two concurrent likes reads the earlier.
+    await lockPair(ctx, memberIds, transaction);
     const { id: fromId, paused } = await requireDatingProfile(ctx, memberId, transaction);
     if (paused) throw conflict('dating_paused', 'Resume dating to like or pass');
 

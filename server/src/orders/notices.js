@@ -2,7 +2,7 @@ import { formatMoney } from '@pinfolk/common/money';
 import { REFUND_EXPLANATIONS } from '@pinfolk/common/refundReasons';
 import { sendToMember } from '../members/contact.js';
 
-/** Tells the buyer, by mail or SMS, that PayPal has confirmed the refund of `orderId`. */
+/** Notifies the buyer, by mail or SMS, that PayPal has confirmed the refund of `orderId`. */
 export async function sendRefundNotice(ctx, { orderId }) {
   const { buyerId, event, totalMinor, currency, refundReason } = await ctx.models.Order.findByPk(orderId, {
     include: { association: 'event', attributes: ['title'] },

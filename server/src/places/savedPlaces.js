@@ -1,14 +1,16 @@
 import { PLACE_LIMITS } from '@pinfolk/common/schemas/places';
 import { conflict, notFound } from '../errors.js';
+import { lockMember } from '../members/members.js';
 import { presentSavedPlace } from './presenter.js';
 
 /**
  * Stores a pin that only `ownerId` can find. Saving the same pin again returns the stored one.
  * Throws 409 when the member already has PLACE_LIMITS.savedPlaces.
  */
-export function savePlace({ db, models, clock }, ownerId, { name, lat, lng }) {
+export function savePlace(ctx, ownerId, { name, lat, lng }) {
+  const { db, models, clock } = ctx;
   return db.transaction(async (transaction) => {
-    await db.lock(`saved places ${ownerId}`, transaction);
+    await lockMember(ctx, ownerId, transaction);
     const fields = { ownerId, name: name.normalize(), lat, lng };
     const existing = await models.SavedPlace.findOne({ where: fields, transaction });
     if (existing) return presentSavedPlace(existing);

@@ -12,6 +12,8 @@ import { bearerToken } from '../http/bearerToken.js';
 
 const FLOOD = { window: 10 * SECOND, refuseAfter: 200, dropAfter: 1000 };
 
+const getAccessToken = ({ headers, auth }) => bearerToken(headers) ?? auth.token;
+
 function checkFlood(socket) {
   const { data } = socket;
   const now = Date.now();
@@ -37,9 +39,8 @@ export function serveSockets(ctx, io, authenticate) {
   }
 
   io.use(async (socket, next) => {
-    const { auth, headers } = socket.handshake;
     try {
-      const caller = await authenticate(ctx, bearerToken(headers) ?? auth.token);
+      const caller = await authenticate(ctx, getAccessToken(socket.handshake));
       socket.data = { ...caller, windowEndsAt: 0, eventsInWindow: 0 };
       next();
     } catch (error) {
@@ -51,7 +52,9 @@ export function serveSockets(ctx, io, authenticate) {
   io.on('connection', (socket) => {
     const { memberId, sessionId, expiresAt } = socket.data;
     socket.join([memberId, sessionId]);
-    // The token is checked only at the handshake, so the socket must not outlive it.
+    // A sign-out during the handshake found no socket in these rooms, so the token is checked again.
+    authenticate(ctx, getAccessToken(socket.handshake)).catch(() => socket.conn.close());
+    // The token is not checked after this, so the socket must not outlive it.
     const expiry = setTimeout(() => socket.disconnect(true), expiresAt - Date.now());
     socket.on('disconnect', () => clearTimeout(expiry));
     socket.onAny(async (name, ...args) => {

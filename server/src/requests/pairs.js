@@ -1,13 +1,14 @@
 /**
- * Serialises the requests, matches and blocks of two members, and blocks their deletion until `transaction` ends.
+ * Takes the lock of `lockMember` on two members, in id order. It serialises their requests, matches and blocks with
+ * each other, and with the suspension or deletion of either member.
  * @returns {Promise<boolean>} Whether both members exist.
  */
-export async function lockPair({ db, models }, memberIds, transaction) {
-  await db.lock(`pair:${memberIds.toSorted().join(':')}`, transaction);
+export async function lockPair({ models }, memberIds, transaction) {
   const members = await models.Member.findAll({
     where: { id: memberIds },
     attributes: ['id'],
-    lock: transaction.LOCK.KEY_SHARE,
+    order: ['id'],
+    lock: transaction.LOCK.NO_KEY_UPDATE,
     transaction,
   });
   return members.length === memberIds.length;

@@ -3,7 +3,7 @@ import { Op } from 'sequelize';
 import { findConversationBetween } from '../chat/conversations.js';
 import { encryptText } from '../chat/encryption.js';
 import { conflict, invalid } from '../errors.js';
-import { createPersonNotFoundError } from '../members/members.js';
+import { createPersonNotFoundError, lockActiveMember } from '../members/members.js';
 import { findFaceOwnerId, hasGround, isReachable } from '../people/grounds.js';
 import { consumeDailyQuota } from './dailyQuota.js';
 import { whereBetween } from './filters.js';
@@ -55,7 +55,8 @@ export async function sendRequest(ctx, fromId, input) {
 
   return ctx.db.transaction(async (transaction) => {
     await lockPair(ctx, memberIds, transaction);
-    // A block or a deletion may have committed since the ground check.
+    // A block, a suspension or a deletion may have committed since the ground check.
+    await lockActiveMember(ctx, fromId, transaction);
     if (!(await isReachable(ctx, fromId, toId, transaction))) throw createPersonNotFoundError();
 
     const pending = await findPendingRequest(ctx, { memberIds, source }, transaction);

@@ -3,7 +3,6 @@ import { Op } from 'sequelize';
 import { openConversation } from '../chat/conversations.js';
 import { whereMember } from './filters.js';
 import { notifyRequestActive, notifyRequestClosed } from './notifications.js';
-import { lockPair } from './pairs.js';
 import { findPendingRequest } from './queries.js';
 
 // Covers the cooldown after a decline, and leaves time to report a settled request.
@@ -23,9 +22,8 @@ export async function acceptRequest(ctx, request, { recipientNote }, transaction
   return payloads[toId];
 }
 
-/** Opens the conversation of a matched pair, accepts any pending request between them, and returns its id. */
+/** Returns the id of a matched pair's conversation, accepting any pending request. The caller must hold `lockPair`. */
 export async function connectPair(ctx, pair, transaction) {
-  await lockPair(ctx, pair.memberIds, transaction);
   const request = await findPendingRequest(ctx, pair, transaction);
   if (!request) return openConversation(ctx, pair, transaction);
   return (await acceptRequest(ctx, request, {}, transaction)).conversationId;
