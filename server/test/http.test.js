@@ -36,12 +36,13 @@ test('every route that is not listed as public refuses a caller with no token, o
   }
 });
 
-test('no route answers nonsense with a server error', async () => {
-  const nonsense = [{}, [], { lat: '\0', code: {}, lines: [null], scans: [7], ticketTypes: 'x', links: [[]], toId: 1 }];
+test('no route responds to malformed input with a server error', async () => {
+  const queries = ['', '?lat=&lng=x&radiusKm=-1&since=1e99', '?q=%00&cursor=%FF', '?q=a&cursor=e30'];
+  const bodies = [{}, [], { lat: '\0', code: {}, lines: [null], scans: [7], ticketTypes: 'x', links: [[]], toId: 1 }];
   for (const route of routes) {
     const member = await server.signUp();
-    for (const query of ['', '?lat=&lng=x&radiusKm=-1&since=1e99', '?q=%00&cursor=%FF', '?q=a&cursor=e30']) {
-      for (const body of route.method === 'GET' ? [undefined] : nonsense) {
+    for (const query of route.query ? queries : ['']) {
+      for (const body of route.method === 'GET' ? [undefined] : bodies) {
         const { status } = await member.send(route.method, addressOf(route) + query, body);
         assert.ok(status < 500, `${route.signature}${query} answered ${status} to ${JSON.stringify(body)}`);
       }

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { MINUTE } from '@pinfolk/common/time';
 import { createClient } from '../../test/support/client.js';
 import { assertInvalid, countStatuses } from '../../test/support/refusals.js';
-import { randomEmail, readCode } from '../../test/support/server.js';
+import { randomEmail, readCode, signIn } from '../../test/support/server.js';
 import { serverForFile } from '../../test/support/serverForFile.js';
 
 const server = await serverForFile({ environment: { TRUST_PROXY: '1' } });
@@ -116,7 +116,7 @@ test('signing in resets the counts', async () => {
 test('a lecture hall of 500 signs in from one address, each with a handle of their own', async () => {
   const handles = new Set();
   for (let row = 0; row < 20; row += 1) {
-    for (const member of await Promise.all(times(25, () => server.signUp()))) handles.add(member.handle);
+    for (const member of await Promise.all(times(25, () => signIn(server.url)))) handles.add(member.handle);
   }
   assert.equal(handles.size, 500);
 });

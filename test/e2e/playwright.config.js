@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { FAKE_CAMERA_ARGS } from './support/camera.js';
 import { launchOptions } from './support/chromium.js';
@@ -6,7 +7,8 @@ export default defineConfig({
   globalSetup: './support/exportApp.js',
   outputDir: '../../test-results',
   fullyParallel: true,
-  workers: 2,
+  // Each worker's server holds up to 20 of PostgreSQL's default 100 connections.
+  workers: Math.min(4, availableParallelism() + 1),
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },

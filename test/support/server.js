@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { finishJobs, runSweeps } from '@pinfolk/dev-server/settle';
 import { startDevServer } from '@pinfolk/dev-server/startDevServer';
+import { startSession } from '@pinfolk/server/auth/sessions';
 import { createLog } from '@pinfolk/server/log';
+import { findOrCreateMember } from '@pinfolk/server/members/members';
 import getPort from 'get-port';
 import { createClient } from './client.js';
 import { createScratchDatabase } from './scratchDatabase.js';
@@ -16,15 +18,22 @@ export async function readCode(url, to) {
   return items.map(({ text }) => /^\d{6}/.exec(text)?.[0]).find(Boolean);
 }
 
+function createMemberClient(url, { id, handle, email }, { accessToken, refreshToken }) {
+  return { ...createClient(url, accessToken), id, handle, email, accessToken, refreshToken };
+}
+
 /** Signs in to a dev server through the real code flow, and gives a client that acts as that member. */
 export async function signIn(url, email = randomEmail()) {
   const guest = createClient(url);
   await guest.post('/auth/request-code', { email });
-  const { user, accessToken, refreshToken } = await guest.post('/auth/verify', {
-    email,
-    code: await readCode(url, email),
-  });
-  return { ...createClient(url, accessToken), id: user.id, handle: user.handle, email, accessToken, refreshToken };
+  const { user, ...tokens } = await guest.post('/auth/verify', { email, code: await readCode(url, email) });
+  return createMemberClient(url, user, tokens);
+}
+
+/** Like `signIn` with a random email, but skips the code flow, which would dominate the run time of most tests. */
+async function createMember({ url, ctx }) {
+  const { memberId } = await findOrCreateMember(ctx, { email: randomEmail() });
+  return createMemberClient(url, await ctx.models.Member.findByPk(memberId), await startSession(ctx, memberId));
 }
 
 /**
@@ -49,9 +58,9 @@ export async function startTestServer({ environment, ...options } = {}) {
     logs,
     guest: createClient(server.url),
 
-    /** A new member, with this change made to their profile. */
+    /** Returns a client for a member with `profile` applied. Given `email`, it signs in through the code flow. */
     async signUp({ email, ...profile } = {}) {
-      const member = await signIn(server.url, email);
+      const member = email ? await signIn(server.url, email) : await createMember(server);
       if (Object.keys(profile).length > 0) await member.patch('/me', profile);
       return member;
     },

@@ -1,42 +1,44 @@
-import { mkdir } from 'node:fs/promises';
+import { mkdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
 
-const LOOKS = [
+const AXE_SOURCE = await readFile(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
+
+const VARIANTS = [
   { colorScheme: 'light', width: 390, height: 844 },
   { colorScheme: 'dark', width: 390, height: 844 },
   { colorScheme: 'light', width: 320, height: 640 },
 ];
 
-async function photograph(page, folder, name) {
+async function saveScreenshots(page, directory, name) {
   const viewport = page.viewportSize();
-  const pictures = [];
-  for (const { colorScheme, ...size } of LOOKS) {
+  const screenshots = [];
+  for (const { colorScheme, ...size } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(size);
     await page.waitForTimeout(700);
-    pictures.push(await page.screenshot());
+    screenshots.push(await page.screenshot());
   }
   await page.setViewportSize(viewport);
-  await mkdir(folder, { recursive: true });
-  await sharp(pictures, { join: { across: LOOKS.length, shim: 12, background: 'grey' } }).toFile(
-    join(folder, `${name}.png`),
+  await mkdir(directory, { recursive: true });
+  await sharp(screenshots, { join: { across: VARIANTS.length, shim: 12, background: 'grey' } }).toFile(
+    join(directory, `${name}.png`),
   );
 }
 
+async function findViolations(page) {
+  if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(AXE_SOURCE);
+  return page.evaluate(async () => (await globalThis.axe.run({ reporter: 'no-passes', preload: false })).violations);
+}
+
 /**
- * Fails on a serious accessibility fault in what the page shows now. With SCREENSHOTS set to a folder, it also saves
+ * Fails on a serious accessibility fault in what the page shows now. With SCREENSHOTS set to a directory, it also saves
  * the screen there by day, by night and on a small phone.
  */
 export async function inspect(page, name) {
-  if (process.env.SCREENSHOTS) await photograph(page, process.env.SCREENSHOTS, name);
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  const serious = violations
+  if (process.env.SCREENSHOTS) await saveScreenshots(page, process.env.SCREENSHOTS, name);
+  const serious = (await findViolations(page))
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`));
   expect.soft(serious, `Accessibility of ${name}`).toEqual([]);
