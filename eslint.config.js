@@ -36,6 +36,11 @@ const RESTRICTED_ZONES = [
   ...createLayerZones('server/src', readServerLayers()),
 ];
 
+// Expo's config declares every browser global, which would hide a missing import of Text, Image or Keyboard.
+const BROWSER_ONLY_GLOBALS = Object.keys(globals.browser).filter(
+  (name) => !(name in globals.node) || ['crypto', 'localStorage', 'navigator', 'sessionStorage'].includes(name),
+);
+
 export default [
   { ignores: ['**/dist', '**/.expo', '**/android', '**/ios', 'test-results'] },
   js.configs.recommended,
@@ -59,7 +64,7 @@ export default [
       'no-restricted-globals': [
         'error',
         { name: '__DEV__', message: 'Inject stand-ins from an entry point in dev/.' },
-        ...['window', 'document', 'localStorage', 'navigator', 'crypto'].map((name) => ({
+        ...BROWSER_ONLY_GLOBALS.map((name) => ({
           name,
           message: 'This browser global is missing or incomplete on a phone.',
         })),
