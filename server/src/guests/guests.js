@@ -7,8 +7,9 @@ import { getRetentionCutoff } from './retention.js';
 
 // The other guests of $eventId whom $memberId may see.
 const VISIBLE_GUESTS = `
-  from guests join members on members.id = guests.member_id
-  where guests.event_id = $eventId and guests.member_id <> $memberId and members.suspended_at is null
+  from guests
+  where guests.event_id = $eventId and guests.member_id <> $memberId
+    and not exists (select from members where members.id = guests.member_id and suspended_at is not null)
     and ${notBlockedSql('$memberId', 'guests.member_id')}`;
 
 const SELECT_STATUS = `

@@ -27,10 +27,12 @@ const EXPIRE_HOLDS_AND_READ_TYPES = `
      where "ticketTypeId" = id) as "lapsedCount"
   from ticket_types where event_id = any($eventIds) order by position`;
 
+// Without the condition on `event_id`, the planner scans the ticket types of all events.
 const SAVE_COUNTERS = `
   with types as (
     update ticket_types set sold = counted.sold, held = counted.held
-    from json_to_recordset($types) as counted(id uuid, sold int, held int) where ticket_types.id = counted.id)
+    from json_to_recordset($types) as counted(id uuid, sold int, held int)
+    where ticket_types.id = counted.id and event_id = any($eventIds::uuid[]))
   update events set seats_taken = counted.taken_count
   from unnest($eventIds::uuid[], $takenCounts::int[]) as counted(id, taken_count) where events.id = counted.id`;
 
