@@ -59,6 +59,13 @@ test('a body that is broken or too large is refused in plain words', async () =>
   await assert.rejects(oversized, { status: 413, message: /256 KB/ });
 });
 
+test('a cursor in year 0 returns 400', async () => {
+  const member = await server.signUp();
+  const cursor = Buffer.from(JSON.stringify(['0000-01-01T00:00:00Z', randomUUID()])).toString('base64url');
+
+  await assert.rejects(member.get(`/tickets?cursor=${cursor}`), { status: 400 });
+});
+
 test('a body with another content type returns 400', async () => {
   const headers = { authorization: `Bearer ${(await server.signUp()).accessToken}`, 'content-type': 'text/plain' };
 

@@ -1,6 +1,6 @@
 import { conflict, signedOut } from '../errors.js';
 import { runMemberHooks } from '../members/memberHooks.js';
-import { lockMemberEvents } from '../orders/memberEvents.js';
+import { lockMemberEvents } from '../seats/memberEvents.js';
 
 /** @returns {Promise<import('../features.js').DeletionNotice[]>} */
 async function collectNotices(ctx, memberId, transaction) {

@@ -1,4 +1,5 @@
 import { conflict, forbidden } from '../errors.js';
+import { lockMember } from '../members/members.js';
 import { getRetentionCutoff } from './retention.js';
 
 // The row lock makes a concurrent cancellation wait, so that its trigger sees the new guest row.
@@ -10,6 +11,8 @@ const LOCK_ACTIVE_TICKET = `
 /** Adds `memberId` to the guest list of `eventId`. Idempotent. */
 export function joinGuestList(ctx, memberId, eventId) {
   return ctx.db.transaction(async (transaction) => {
+    // Account deletion also locks the member before their tickets.
+    await lockMember(ctx, memberId, transaction);
     const [ticket] = await ctx.db.rows(LOCK_ACTIVE_TICKET, { memberId, eventId }, transaction);
     if (!ticket) throw forbidden('no_ticket', 'You need a ticket to see who is going');
     if (ticket.endAt <= getRetentionCutoff(ctx)) {

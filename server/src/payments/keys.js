@@ -1,21 +1,26 @@
 import { conflict, invalid, upstreamDown } from '../errors.js';
+import { lockMember } from '../members/members.js';
+import { lockMemberEvents } from '../seats/memberEvents.js';
 import { IS_UNSETTLED_SQL, sealSecret } from './accounts.js';
 import { logPayPalError } from './failures.js';
 
-// The row locks stop a capture or refund from starting between this check and the deletion of the keys.
 const CHECK_KEYS_IN_USE = `
-  select bool_or(in_use) as "isInUse" from (
-    select ${IS_UNSETTLED_SQL}
-      or (orders.status = 'held' and held_until > $now) or (orders.status = 'paid' and end_at > $now) as in_use
-    from orders join events on events.id = event_id
-    where account_id = $accountId for no key update of orders) account_orders`;
+  select exists (
+    select from orders join events on events.id = event_id
+    where account_id = $accountId and (
+      ${IS_UNSETTLED_SQL}
+      or (orders.status = 'held' and held_until > $now)
+      or (orders.status = 'paid' and end_at > $now))
+  ) as "isInUse"`;
 
 const KEYS_IN_USE_MESSAGE =
   'These keys are still needed for refunds. You can change them once your paid events are over and every refund is done.';
 
-async function lockAccount({ db, models }, organiserId, transaction) {
-  await db.lock(`paypal keys ${organiserId}`, transaction);
-  return models.PayPalAccount.findOne({ where: { organiserId }, lock: true, transaction });
+/** The event locks stop a hold, a capture or a refund from starting while the keys change. */
+async function lockAccount(ctx, organiserId, transaction) {
+  await lockMemberEvents(ctx, organiserId, transaction);
+  await lockMember(ctx, organiserId, transaction);
+  return ctx.models.PayPalAccount.findOne({ where: { organiserId }, lock: true, transaction });
 }
 
 async function deleteAccount({ db, clock }, account, transaction) {

@@ -1,7 +1,7 @@
 import { conflict, notFound } from '../errors.js';
 import { addJob } from '../jobs/addJobs.js';
 import { lockMember } from '../members/members.js';
-import { lockMemberEvents } from '../orders/memberEvents.js';
+import { lockMemberEvents } from '../seats/memberEvents.js';
 import { recordAction } from './auditLog.js';
 import { excludeModerator } from './moderators.js';
 import { REPORT_NOT_FOUND } from './queue.js';
