@@ -3,6 +3,7 @@ import { DAY, HOUR } from '@pinfolk/common/time';
 import { createEventTimes, createTicketType, publishEvent } from '../support/events.js';
 import { readCode } from '../support/server.js';
 import { expect, test } from './support/fixtures.js';
+import { getPin } from './support/map.js';
 import { pickPlace } from './support/places.js';
 
 const JOIN_URL = 'https://meet.example.com/room';
@@ -111,9 +112,16 @@ test('an open Event Detail shows a cancellation to a ticket holder', async ({ se
 
 test('Event Detail stays readable offline, with RSVP disabled', async ({ server, openPhone }) => {
   const event = await publishEvent(await server.signUp());
-  const phone = await openPhone(await server.signUp(), { link: event.shareUrl });
-  await expect(phone.button('RSVP')).toBeEnabled();
+  const phone = await openPhone(await server.signUp());
+  await expect(getPin(phone, event.title)).toBeVisible();
 
+  phone.signal.drop();
+  await getPin(phone, event.title).click();
+  await expect(phone.text('You are offline')).toBeVisible();
+  await expect(phone.button('Directions')).toBeVisible();
+
+  phone.signal.restore();
+  await expect(phone.button('RSVP')).toBeEnabled();
   phone.signal.drop();
   await expect(phone.button('RSVP')).toBeDisabled();
   await expect(phone.heading(event.title)).toBeVisible();
