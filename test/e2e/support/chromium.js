@@ -1,7 +1,6 @@
 import which from 'which';
 
-// The headless shell has no browser UI to initialise for each page, so it is the fastest.
-const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 const ARGS = [
   // The street map needs WebGL, which a machine without a GPU renders in software.

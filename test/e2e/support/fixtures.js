@@ -6,10 +6,11 @@ import { openPhone } from './phone.js';
 export { expect };
 
 export const test = base.extend({
+  serverOptions: [{}, { option: true }],
+
   /** Each test has a server and a database of its own, so it may move the clock, and its map holds only its people. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  server: async ({}, provide) => {
-    const server = await startTestServer({ appFolder: APP_FOLDER });
+  server: async ({ serverOptions }, provide) => {
+    const server = await startTestServer({ appFolder: APP_FOLDER, ...serverOptions });
     await provide(server);
     await server.close();
   },
