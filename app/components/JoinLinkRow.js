@@ -1,7 +1,7 @@
 import { SECOND } from '@pinfolk/common/time';
 import { useJoinUrl } from '../hooks/useEvents';
-import { useEventTickets } from '../hooks/useEventTickets';
 import { useNow } from '../hooks/useNow';
+import { useEventTickets } from '../hooks/useTickets';
 import { Button } from './Button';
 import { useServices } from './contexts/ServicesContext';
 import { Row } from './Row';

@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-quer
 import { useApi } from '../components/contexts/SessionContext';
 import { useOnline } from './useConnection';
 
-const PLACES = ['places'];
+const PLACES_KEY = ['places'];
 
 /**
  * Queries the places that match `searchText`. Empty text returns the saved places and the places around `cell`.
@@ -14,7 +14,7 @@ export function usePlaceSearch(searchText, cell) {
   const params = { q: searchText, lat: cell?.lat, lng: cell?.lng };
 
   return useQuery({
-    queryKey: [...PLACES, params],
+    queryKey: [...PLACES_KEY, params],
     queryFn: async () => ({ query: searchText, places: (await api.get('/places', params)).items }),
     // While offline, the previous results would stay on screen as the answer to different text.
     placeholderData: isOnline ? keepPreviousData : undefined,
@@ -29,12 +29,12 @@ export function useSavedPlaces() {
   return {
     async savePlace(fields) {
       const place = await api.post('/places', fields);
-      await queryClient.invalidateQueries({ queryKey: PLACES, refetchType: 'none' });
+      await queryClient.invalidateQueries({ queryKey: PLACES_KEY, refetchType: 'none' });
       return place;
     },
     async deletePlace(id) {
       await api.delete(`/places/${id}`);
-      await queryClient.invalidateQueries({ queryKey: PLACES });
+      await queryClient.invalidateQueries({ queryKey: PLACES_KEY });
     },
   };
 }

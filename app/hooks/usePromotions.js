@@ -4,15 +4,15 @@ import { fetchOptional } from '../services/apiReads';
 import { useLayerQuery } from './useLayerQuery';
 import { usePagedQuery } from './usePagedQuery';
 
-const PROMOTIONS = ['promotions'];
-const NEARBY = [...PROMOTIONS, 'nearby'];
-const OWN = [...PROMOTIONS, 'own'];
-const HIDDEN = [...PROMOTIONS, 'hidden'];
+const PROMOTIONS_KEY = ['promotions'];
+const NEARBY_PROMOTIONS_KEY = [...PROMOTIONS_KEY, 'nearby'];
+const OWN_PROMOTION_KEY = [...PROMOTIONS_KEY, 'own'];
+const HIDDEN_BUSINESSES_KEY = [...PROMOTIONS_KEY, 'hidden'];
 
 /** Queries the Promotions layer. Its `data` is `{ items, more }`. */
 export const useNearbyPromotions = ({ cell, radiusKm, enabled = true }) =>
   useLayerQuery({
-    queryKey: NEARBY,
+    queryKey: NEARBY_PROMOTIONS_KEY,
     path: '/nearby/promotions',
     params: { lat: cell?.lat, lng: cell?.lng, radiusKm },
     enabled: enabled && Boolean(cell),
@@ -23,7 +23,7 @@ export function useOwnPromotion() {
   const api = useApi();
 
   // Uncached once the editor closes, so that the form never starts from a promotion that has since ended.
-  return useQuery({ queryKey: OWN, queryFn: () => fetchOptional(api, '/me/promotion'), gcTime: 0 });
+  return useQuery({ queryKey: OWN_PROMOTION_KEY, queryFn: () => fetchOptional(api, '/me/promotion'), gcTime: 0 });
 }
 
 export function useEditPromotion() {
@@ -33,16 +33,17 @@ export function useEditPromotion() {
   return {
     async savePromotion(promotion) {
       await api.put('/me/promotion', promotion);
-      queryClient.invalidateQueries({ queryKey: NEARBY });
+      queryClient.invalidateQueries({ queryKey: NEARBY_PROMOTIONS_KEY });
     },
     async endPromotion() {
       await api.delete('/me/promotion');
-      queryClient.invalidateQueries({ queryKey: NEARBY });
+      queryClient.invalidateQueries({ queryKey: NEARBY_PROMOTIONS_KEY });
     },
   };
 }
 
-export const useHiddenBusinesses = () => usePagedQuery({ queryKey: HIDDEN, path: '/me/hidden-businesses' });
+export const useHiddenBusinesses = () =>
+  usePagedQuery({ queryKey: HIDDEN_BUSINESSES_KEY, path: '/me/hidden-businesses' });
 
 export function useHideBusiness() {
   const api = useApi();
@@ -52,12 +53,12 @@ export function useHideBusiness() {
     /** Returns the new entry in the hidden list, whose `id` `unhideBusiness` takes. */
     async hideBusiness(promotionId) {
       const entry = await api.post('/me/hidden-businesses', { promotionId });
-      queryClient.invalidateQueries({ queryKey: PROMOTIONS });
+      queryClient.invalidateQueries({ queryKey: PROMOTIONS_KEY });
       return entry;
     },
     async unhideBusiness(entryId) {
       await api.delete(`/me/hidden-businesses/${entryId}`);
-      await queryClient.invalidateQueries({ queryKey: PROMOTIONS });
+      await queryClient.invalidateQueries({ queryKey: PROMOTIONS_KEY });
     },
   };
 }

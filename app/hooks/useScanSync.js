@@ -5,7 +5,7 @@ import { syncWaitingScans } from '../services/door/sync';
 import { formatCount } from '../utils/format';
 import { showToast } from '../utils/toast';
 import { useRefresh } from './useRefresh';
-import { useWaitingScans } from './useScanLog';
+import { useWaitingScans } from './useWaitingScans';
 
 const RETRY_INTERVAL_MS = 5 * SECOND;
 

@@ -4,7 +4,7 @@ import { formatCount } from '../utils/format';
 import { useOnline } from './useConnection';
 import { useEditProfile } from './useMe';
 import { useQuietPlaces } from './useQuietPlaces';
-import { useWaitingScans } from './useScanLog';
+import { useWaitingScans } from './useWaitingScans';
 
 const DEFAULT_QUESTION = {
   title: 'Sign out?',

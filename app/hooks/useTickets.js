@@ -6,18 +6,24 @@ import { KEPT_OFFLINE } from '../services/queryCache';
 import { usePagedQuery } from './usePagedQuery';
 import { useRefresh } from './useRefresh';
 
-const UPCOMING = ['tickets', 'upcoming'];
+const UPCOMING_TICKETS_KEY = ['tickets', 'upcoming'];
 
 /** Every ticket to an event that has not ended, soonest first. All are kept on the phone, for a door with no signal. */
 export function useTickets(options) {
   const api = useApi();
   return useQuery({
-    queryKey: UPCOMING,
+    queryKey: UPCOMING_TICKETS_KEY,
     queryFn: () => fetchAllPages(api, '/tickets', { when: 'upcoming' }),
     refetchInterval: 5 * MINUTE,
     ...KEPT_OFFLINE,
     ...options,
   });
+}
+
+/** Returns the member's valid and checked-in tickets for an event that has not ended. */
+export function useEventTickets(eventId) {
+  const { data: tickets = [] } = useTickets();
+  return tickets.filter((ticket) => ticket.eventId === eventId && ticket.status !== 'cancelled');
 }
 
 export const usePastTickets = (options) =>

@@ -26,15 +26,15 @@ export function createSession({ apiUrl, tokenStore, storage, alerts, cache }) {
   const checkConnection = createReachabilityCheck(apiUrl);
   const api = createApi({ baseURL: apiUrl, accessToken, renew, onSilence: () => void checkConnection() });
 
-  function become(memberId, isNew = false) {
+  function setAccount(memberId, isNew = false) {
     account?.storage.close();
     account = memberId ? { memberId, isNew, storage: openAccountStorage(storage, memberId) } : null;
     listeners.forEach((listener) => listener());
   }
 
-  async function forget() {
+  async function eraseAccount() {
     tokens = undefined;
-    become(null);
+    setAccount(null);
     await Promise.all([
       storage.removeItem(SIGNED_IN_AS),
       tokenStore.clear(),
@@ -52,7 +52,7 @@ export function createSession({ apiUrl, tokenStore, storage, alerts, cache }) {
       await tokenStore.save(fresh);
     } catch (error) {
       // Only the server's word signs anyone out. A network failure does not.
-      if (error.status === 401 && tokens === current) await forget();
+      if (error.status === 401 && tokens === current) await eraseAccount();
       throw error;
     }
   }
@@ -83,23 +83,23 @@ export function createSession({ apiUrl, tokenStore, storage, alerts, cache }) {
         tokens = memberId && (await tokenStore.load());
       } catch {
         // Android's keystore can fail. Nothing is erased, so that signing in again recovers any unsent scans.
-        become(null);
+        setAccount(null);
         return;
       }
-      if (tokens) become(memberId);
-      else await forget();
+      if (tokens) setAccount(memberId);
+      else await eraseAccount();
     },
 
     async signIn(contactAndCode) {
       const { user, isNew, ...issued } = await api.post('/auth/verify', contactAndCode);
       tokens = issued;
       await Promise.all([tokenStore.save(issued), storage.setItem(SIGNED_IN_AS, user.id)]);
-      become(user.id, isNew);
+      setAccount(user.id, isNew);
     },
 
     /** The phone forgets the account even when the server cannot be told. */
     async signOut() {
-      await Promise.allSettled([api.post('/auth/sign-out', { refreshToken: tokens?.refreshToken }), forget()]);
+      await Promise.allSettled([api.post('/auth/sign-out', { refreshToken: tokens?.refreshToken }), eraseAccount()]);
     },
   };
 }

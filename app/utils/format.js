@@ -15,18 +15,18 @@ export const TIME_FORMAT = { ...HOUR_FORMAT, minute: '2-digit' };
 export const SHORT_DAY_FORMAT = { weekday: 'short', day: 'numeric', month: 'short' };
 
 // An undefined locale selects the device's.
-const clockTime = new Intl.DateTimeFormat(undefined, TIME_FORMAT);
-const shortDay = new Intl.DateTimeFormat(undefined, SHORT_DAY_FORMAT);
-const wholeNumber = new Intl.NumberFormat();
+const timeFormatter = new Intl.DateTimeFormat(undefined, TIME_FORMAT);
+const dayFormatter = new Intl.DateTimeFormat(undefined, SHORT_DAY_FORMAT);
+const numberFormatter = new Intl.NumberFormat();
 
 const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** "7:42 PM", in the phone's zone. */
-export const formatTime = (moment) => clockTime.format(new Date(moment));
+export const formatTime = (moment) => timeFormatter.format(new Date(moment));
 
 /** "Today", "Yesterday" or "Fri 15 Jan", in the phone's zone. */
 export const formatDay = (moment) =>
-  NEAR_DAYS[differenceInCalendarDays(moment, serverNow())] ?? shortDay.format(new Date(moment));
+  NEAR_DAYS[differenceInCalendarDays(moment, serverNow())] ?? dayFormatter.format(new Date(moment));
 
 /** Returns "Today, 7:42 PM", in the device's zone. */
 export const formatTimestamp = (timestamp) => `${formatDay(timestamp)}, ${formatTime(timestamp)}`;
@@ -37,7 +37,7 @@ export function formatCountdown(durationMs) {
   return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
 }
 
-export const formatNumber = (number) => wholeNumber.format(number);
+export const formatNumber = (number) => numberFormatter.format(number);
 
 /** "1 ticket" or "2,000 tickets". */
 export const formatCount = (count, one, many = `${one}s`) => `${formatNumber(count)} ${count === 1 ? one : many}`;

@@ -3,7 +3,7 @@ import { RowsCard } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { useOnline } from '../../hooks/useConnection';
 import { useNow } from '../../hooks/useNow';
-import { useWaitingScans } from '../../hooks/useScanLog';
+import { useWaitingScans } from '../../hooks/useWaitingScans';
 import { formatCount } from '../../utils/format';
 import { ConflictsRow } from './ConflictsRow';
 import { formatListAge } from './formatDoorTimes';

@@ -8,10 +8,9 @@ import { useDialog } from '../../components/contexts/DialogContext';
 import { Footer } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { space } from '../../constants/theme';
-import { useEventTickets } from '../../hooks/useEventTickets';
 import { useNow } from '../../hooks/useNow';
 import { useActiveHold } from '../../hooks/useOrders';
-import { useRsvp } from '../../hooks/useTickets';
+import { useEventTickets, useRsvp } from '../../hooks/useTickets';
 import { showToast } from '../../utils/toast';
 
 // When no type is on sale, the footer reports the first of these statuses that any type has.

@@ -10,7 +10,7 @@ import { Section } from '../../components/Section';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { useOnline } from '../../hooks/useConnection';
-import { useEventTickets } from '../../hooks/useEventTickets';
+import { useEventTickets } from '../../hooks/useTickets';
 import { GuestListRow } from '../guests/GuestListRow';
 import { TicketTypeList } from './TicketTypeList';
 
