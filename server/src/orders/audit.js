@@ -6,13 +6,17 @@ const ORDER_LINES = 'jsonb_to_recordset(lines) as line("ticketTypeId" uuid, qty 
 const VIOLATION_QUERIES = {
   'ticket type: sold differs from the number of live tickets': `
     select id from ticket_types
-    where sold <> (select count(*) from tickets where ticket_type_id = ticket_types.id and status <> 'cancelled')`,
+    left join (
+      select ticket_type_id as id, count(*) as ticket_count
+      from tickets where status <> 'cancelled' group by 1) live_tickets using (id)
+    where sold <> coalesce(ticket_count, 0)`,
 
   'ticket type: held differs from the seats in held orders': `
     select id from ticket_types
-    where held <> (
-      select coalesce(sum(qty), 0) from orders, ${ORDER_LINES}
-      where orders.event_id = ticket_types.event_id and status = 'held' and "ticketTypeId" = ticket_types.id)`,
+    left join (
+      select "ticketTypeId" as id, event_id, sum(qty) as held_in_orders
+      from orders, ${ORDER_LINES} where status = 'held' group by 1, 2) holds using (id, event_id)
+    where held <> coalesce(held_in_orders, 0)`,
 
   'ticket type: sold plus held exceeds quantity': 'select id from ticket_types where sold + held > quantity',
 
