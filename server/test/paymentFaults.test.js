@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import http from 'node:http';
 import { afterEach, describe, test } from 'node:test';
 import { MINUTE } from '@pinfolk/common/time';
 import { startPayPal } from '@pinfolk/dev-server/paypal/index';
@@ -7,6 +9,7 @@ import { startDevServer } from '@pinfolk/dev-server/startDevServer';
 import { systemClock } from '@pinfolk/server/clock';
 import { openDatabase } from '@pinfolk/server/db/database';
 import { features } from '@pinfolk/server/features';
+import { sendHttpRequest } from '@pinfolk/server/gateways/httpRequest';
 import { createPayPal } from '@pinfolk/server/gateways/paypal';
 import { reconcileDueOrders } from '@pinfolk/server/orders/sweep';
 import getPort from 'get-port';
@@ -19,6 +22,17 @@ import { startServerProcess } from '../../test/support/serverProcess.js';
 import { waitUntil } from '../../test/support/waitUntil.js';
 
 const server = await serverForFile();
+
+test('a request on a keep-alive connection that the peer has closed is sent again', async (t) => {
+  const peer = http.createServer((_request, response) => response.end('ok'));
+  await once(peer.listen(0, '127.0.0.1'), 'listening');
+  t.after(() => peer.close());
+  const url = `http://127.0.0.1:${peer.address().port}`;
+  await sendHttpRequest(url, { timeoutMs: MINUTE });
+  peer.closeAllConnections();
+
+  assert.deepEqual(await sendHttpRequest(url, { timeoutMs: MINUTE }), { status: 200, text: 'ok' });
+});
 
 describe('when PayPal is down or slow', () => {
   afterEach(() => server.paypal.setInterceptor());
