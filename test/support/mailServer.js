@@ -9,8 +9,13 @@ export async function startMailServer(port = 0) {
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
     async onData(stream, { envelope }, done) {
-      received.push({ to: envelope.rcptTo.map(({ address }) => address), source: await text(stream) });
-      done();
+      try {
+        received.push({ to: envelope.rcptTo.map(({ address }) => address), source: await text(stream) });
+        done();
+      } catch (error) {
+        // `stream` fails when the sending process is killed during a message.
+        done(error);
+      }
     },
   });
   await once(smtp.listen(port, '127.0.0.1'), 'listening');
