@@ -18,6 +18,8 @@ export async function startMailServer(port = 0) {
       }
     },
   });
+  // A killed sender resets its connection, which would otherwise be an uncaught exception.
+  smtp.on('error', () => {});
   await once(smtp.listen(port, '127.0.0.1'), 'listening');
   return { url: `smtp://127.0.0.1:${smtp.server.address().port}`, received, close: () => smtp.close() };
 }
