@@ -14,7 +14,13 @@ import { createPayPal } from '@pinfolk/server/gateways/paypal';
 import { reconcileDueOrders } from '@pinfolk/server/orders/sweep';
 import getPort from 'get-port';
 import { buyTickets, holdAndApprove, holdSeats, requestCapture } from '../../test/support/orders.js';
-import { assertMatchesPayPal, dropResponse, failOperation, interceptOperation } from '../../test/support/paypal.js';
+import {
+  assertMatchesPayPal,
+  dropResponse,
+  failOperation,
+  interceptOperation,
+  runBeforeResponse,
+} from '../../test/support/paypal.js';
 import { assertCleanAudit, countRemainingSeats, createSale, readOrder } from '../../test/support/sales.js';
 import { createScratchDatabase } from '../../test/support/scratchDatabase.js';
 import { serverForFile } from '../../test/support/serverForFile.js';
@@ -32,6 +38,22 @@ test('a request on a keep-alive connection that the peer has closed is sent agai
   peer.closeAllConnections();
 
   assert.deepEqual(await sendHttpRequest(url, { timeoutMs: MINUTE }), { status: 200, text: 'ok' });
+});
+
+test('an order that is locked when PayPal answers still stores its approveUrl', async () => {
+  const { db } = server.ctx;
+  const { buyer, event } = await createSale(server);
+  const transaction = await db.sequelize.transaction();
+  runBeforeResponse(server, 'createOrder', () =>
+    db.rows('select from orders where event_id = $id for update', { id: event.id }, transaction),
+  );
+  const pendingOrder = holdSeats(buyer, event);
+  const findWaiters = 'select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))';
+  await waitUntil(async () => (await db.rows(findWaiters, undefined, transaction)).length > 0);
+  await transaction.commit();
+  const order = await pendingOrder;
+
+  assert.equal((await readOrder(buyer, order)).approveUrl, order.approveUrl);
 });
 
 describe('when PayPal is down or slow', () => {

@@ -12,25 +12,30 @@ import { FIRST_CHECK_DELAY_MS } from './schedule.js';
 
 const MAX_CAPTURE_ATTEMPTS = 100;
 
-// Like every other write to orders, this locks the event first, which prevents deadlocks between batches.
+// This takes no lock on the event, so it does not queue behind the next batch of holds. It skips locked orders, because
+// a batch that waits for one row while it holds others can deadlock.
 const SAVE_PAYPAL_ORDERS = `
-  update orders set paypal_order_id = "paypalOrderId", approve_url = "approveUrl", check_at = $checkAt
-  from json_to_recordset($orders) as created(id uuid, "paypalOrderId" text, "approveUrl" text)
-  where orders.id = created.id and orders.id = any($orderIds)
-    and exists (select from events where id = $eventId for share)`;
+  with unlocked as materialized (select id from orders where id = any($orderIds) for no key update skip locked)
+  update orders set paypal_order_id = "paypalOrderId", approve_url = "approveUrl", check_at = "checkAt"
+  from unlocked
+  join json_to_recordset($orders) as created(id uuid, "paypalOrderId" text, "approveUrl" text, "checkAt" timestamptz)
+    using (id)
+  where orders.id = unlocked.id and orders.id = any($orderIds)
+  returning orders.id`;
 
-const savePayPalOrder = batched(
-  async ({ db, clock }, orders) => {
-    await db.rows(SAVE_PAYPAL_ORDERS, {
-      orders: JSON.stringify(orders),
-      orderIds: orders.map((order) => order.id),
-      eventId: orders[0].eventId,
-      checkAt: after(clock.now(), FIRST_CHECK_DELAY_MS),
-    });
-    return orders;
-  },
-  { laneOf: (order) => order.eventId },
-);
+/** Resolves to false if another transaction has locked the order. */
+const saveUnlessLocked = batched(async ({ db }, orders) => {
+  const orderIds = orders.map((order) => order.id);
+  const rows = await db.rows(SAVE_PAYPAL_ORDERS, { orders: JSON.stringify(orders), orderIds });
+  const savedIds = new Set(rows.map((row) => row.id));
+  return orderIds.map((id) => savedIds.has(id));
+});
+
+async function savePayPalOrder(ctx, id, paypalOrder) {
+  const fields = { ...paypalOrder, checkAt: after(ctx.clock.now(), FIRST_CHECK_DELAY_MS) };
+  const isSaved = await saveUnlessLocked(ctx, { id, ...fields });
+  if (!isSaved) await ctx.models.Order.update(fields, { where: { id } });
+}
 
 /** @returns {import('../gateways/paypal.js').Purchase} */
 function describePurchase({ settings }, { id, lines, eventTitle, totalMinor, currency }) {
@@ -65,7 +70,7 @@ async function createPayPalOrder(ctx, hold) {
 export async function createOrder(ctx, buyerId, { eventId, lines, holderName }) {
   const hold = await createHold(ctx, { eventId, buyerId, lines, holderName });
   const paypalOrder = await createPayPalOrder(ctx, hold);
-  await savePayPalOrder(ctx, { id: hold.id, eventId, ...paypalOrder });
+  await savePayPalOrder(ctx, hold.id, paypalOrder);
   return { ...hold, ...paypalOrder };
 }
 
