@@ -1,13 +1,11 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { invalidateAfterFetch } from '../services/queryUpdates';
+import { useRefresh } from './useRefresh';
 
 export const REQUEST_RESOURCES = ['requests', 'relationships', 'inboxCounts'];
 
 const CHAT_RESOURCES = [...REQUEST_RESOURCES, 'conversations', 'threads'];
 
-/** Returns a function that refetches `resources`, by default all of chat's, and resolves when the active ones finish. */
+/** Like `useRefresh`, with all of chat's resources as the default. */
 export function useChatRefresh() {
-  const queryClient = useQueryClient();
-  return (resources = CHAT_RESOURCES) =>
-    Promise.all(resources.map((resource) => invalidateAfterFetch(queryClient, [resource])));
+  const refresh = useRefresh();
+  return (resources = CHAT_RESOURCES) => refresh(...resources);
 }

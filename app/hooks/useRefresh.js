@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { invalidateAfterFetch } from '../services/queryUpdates';
 
-/** Gives a function that reloads whole resources, such as `refresh('tickets', 'events')`, and waits for those on show. */
+/** Returns `refresh(...resources)`, which invalidates each root query key and awaits the refetch of its active queries. */
 export function useRefresh() {
   const queryClient = useQueryClient();
-  return (...resources) => Promise.all(resources.map((name) => queryClient.invalidateQueries({ queryKey: [name] })));
+  return (...resources) => Promise.all(resources.map((resource) => invalidateAfterFetch(queryClient, [resource])));
 }
