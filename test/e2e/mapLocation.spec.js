@@ -32,7 +32,8 @@ test('with location denied the map centres on a searched place and publishes not
 test('an offline start shows the cached pins, and people expire after 15 minutes', async ({ server, openPhone }) => {
   const person = await signUpNearby(server, {}, moveBy(DOWNTOWN, -0.5, 0));
   const event = await publishEvent(person, moveBy(DOWNTOWN, 0.5, 0));
-  const phone = await openPhone(await server.signUp({ onMap: true }));
+  // A fake clock cannot be uninstalled, so this phone has a context of its own.
+  const phone = await openPhone(await server.signUp({ onMap: true }), { context: {} });
   const readStorage = () => phone.evaluate(() => JSON.stringify(localStorage));
   await expect.poll(readStorage).toContain(person.handle);
   await expect.poll(readStorage).toContain(event.title);

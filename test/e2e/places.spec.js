@@ -4,10 +4,10 @@ import { expect, test } from './support/fixtures.js';
 
 const LISBON = { lat: 38.72, lng: -9.14 };
 
-async function openPicker(phone, placeButtonName = 'Choose a place') {
+async function openPicker(phone) {
   await phone.openTab('Me');
   await phone.button(/^Promotion Put your business/).click();
-  await phone.button(placeButtonName).click();
+  await phone.button(/^Place:/).click();
 }
 
 test('a pin dropped with location denied is offered again', async ({ server, openPhone }) => {
@@ -26,7 +26,7 @@ test('a pin dropped with location denied is offered again', async ({ server, ope
   await phone.inspect('drop-pin');
   await phone.button('Use this place').click();
 
-  await phone.button('Zia’s Rooftop').click();
+  await phone.button('Place: Zia’s Rooftop').click();
   await expect(phone.getByRole('group', { name: 'Your pins' })).toContainText('Zia’s Rooftop');
   const { items } = await member.get('/places');
   expect(distanceKm(items[0], LISBON)).toBeLessThan(2);
@@ -50,11 +50,11 @@ test('the picker reopens after it is dismissed', async ({ server, openPhone }) =
   const owner = await server.signUp();
   await savePromotion(owner, { placeName: 'Foundry Market' });
   const phone = await openPhone(owner);
-  await openPicker(phone, 'Foundry Market');
+  await openPicker(phone);
   await expect(phone.heading('Where is it?')).toBeVisible();
 
   await phone.button('Back').click();
-  await phone.button('Foundry Market').click();
+  await phone.button('Place: Foundry Market').click();
   await expect(phone.heading('Where is it?')).toBeVisible();
 });
 

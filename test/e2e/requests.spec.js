@@ -3,11 +3,11 @@ import { signUpDater, startDating } from '../support/dating.js';
 import { confirmDialog } from './support/chat.js';
 import { expect, test } from './support/fixtures.js';
 import { openFromMapList } from './support/map.js';
-import { TOWN_CENTRE } from './support/phone.js';
+import { DOWNTOWN } from '../support/presence.js';
 
 test('declining and cancelling remove requests from the list', async ({ server, openPhone }) => {
   const longName = { displayName: 'Александра Константинопольская 山田', visibility: { displayName: true } };
-  const [member, sender] = await signUpGroup(server, [{}, longName], TOWN_CENTRE);
+  const [member, sender] = await signUpGroup(server, [{}, longName], DOWNTOWN);
   const [dater] = await Promise.all([signUpDater(server, { name: 'Noor' }), startDating(member)]);
   await sendRequest(sender, member, 'Привет! 你也在上统计课吗？ I missed the notes from last week.');
   await member.post('/requests', { toId: dater.profile.id, source: 'dating', note: 'Which bookshop?' });
@@ -31,7 +31,7 @@ test('declining and cancelling remove requests from the list', async ({ server, 
 });
 
 test('the note field rejects 201 emoji and sends 200', async ({ server, openPhone }) => {
-  const [alice, bob] = await signUpGroup(server, [{}, {}], TOWN_CENTRE);
+  const [alice, bob] = await signUpGroup(server, [{}, {}], DOWNTOWN);
   const phone = await openPhone(alice);
   await openFromMapList(phone, bob.handle);
 

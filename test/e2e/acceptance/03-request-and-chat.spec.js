@@ -2,7 +2,7 @@ import { signUpGroup } from '../../support/chat.js';
 import { getBubble, submitMessage } from '../support/chat.js';
 import { expect, test } from '../support/fixtures.js';
 import { openFromMapList } from '../support/map.js';
-import { TOWN_CENTRE } from '../support/phone.js';
+import { DOWNTOWN } from '../../support/presence.js';
 
 test('acceptance check 3: an accepted request opens a chat for both, and a message arrives live', async ({
   server,
@@ -14,7 +14,7 @@ test('acceptance check 3: an accepted request opens a chat for both, and a messa
     hereFor: 'business',
     visibility: { displayName: true, bio: true, hereFor: true },
   };
-  const [alice, bob] = await signUpGroup(server, [{}, bobProfile], TOWN_CENTRE);
+  const [alice, bob] = await signUpGroup(server, [{}, bobProfile], DOWNTOWN);
   const [alicePhone, bobPhone] = await Promise.all([openPhone(alice), openPhone(bob)]);
 
   await openFromMapList(alicePhone, 'Bob');

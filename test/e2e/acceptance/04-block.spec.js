@@ -2,10 +2,10 @@ import { sendMessage, signUpGroup, startChat } from '../../support/chat.js';
 import { confirmDialog, openChat } from '../support/chat.js';
 import { expect, test } from '../support/fixtures.js';
 import { getPin } from '../support/map.js';
-import { TOWN_CENTRE } from '../support/phone.js';
+import { DOWNTOWN } from '../../support/presence.js';
 
 test("acceptance check 4: a block removes the member's pin and stops their messages", async ({ server, openPhone }) => {
-  const [alice, bob] = await signUpGroup(server, [{}, {}], TOWN_CENTRE);
+  const [alice, bob] = await signUpGroup(server, [{}, {}], DOWNTOWN);
   const conversationId = await startChat(alice, bob);
   const [alicePhone, bobPhone] = await Promise.all([openPhone(alice), openPhone(bob)]);
   await openChat(alicePhone, bob.handle);

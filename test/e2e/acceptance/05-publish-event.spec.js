@@ -1,7 +1,7 @@
 import { moveBy } from '@pinfolk/common/geo';
 import { expect, test } from '../support/fixtures.js';
 import { getPin } from '../support/map.js';
-import { TOWN_CENTRE } from '../support/phone.js';
+import { DOWNTOWN } from '../../support/presence.js';
 import { pickPlace } from '../support/places.js';
 
 test('acceptance check 5: a published event appears on the map within the chosen radius', async ({
@@ -9,7 +9,7 @@ test('acceptance check 5: a published event appears on the map within the chosen
   openPhone,
 }) => {
   const organiser = await server.signUp();
-  await organiser.post('/places', { name: 'Old Freight Yard', ...moveBy(TOWN_CENTRE, 0, -2) });
+  await organiser.post('/places', { name: 'Old Freight Yard', ...moveBy(DOWNTOWN, 0, -2) });
   const phone = await openPhone(organiser);
   await phone.openTab('Events');
   await phone.button('New event').click();

@@ -3,7 +3,7 @@ import { uploadDrawing } from '@pinfolk/dev-server/demo/pictures';
 import { drawPortrait } from '@pinfolk/dev-server/demo/portraits';
 import { moveBy } from '@pinfolk/common/geo';
 import { getBirthDate, startDating } from '../../support/dating.js';
-import { TOWN_CENTRE } from './phone.js';
+import { DOWNTOWN } from '../../support/presence.js';
 
 const DEMO_DATERS = [LOGIN_DATER, ...RESIDENT_DATERS];
 
@@ -19,7 +19,7 @@ export async function signUpDemoDater(server, name, overrides) {
     gender: dater.gender,
     birthDate: getBirthDate(dater.age),
     photoIds: await Promise.all([index, index + 1].map(uploadPortrait)),
-    ...moveBy(TOWN_CENTRE, 0, 2 * index),
+    ...moveBy(DOWNTOWN, 0, 2 * index),
     ...overrides,
   });
   return { ...member, profile };

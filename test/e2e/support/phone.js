@@ -1,75 +1,95 @@
 import { inspect } from './inspect.js';
-import { openSignal } from './signal.js';
+import { startProxy } from './proxy.js';
 
-export const TOWN_CENTRE = { lat: 41.8835, lng: -87.6285 };
+// Chromium itself logs each failed request, which tests cause on purpose.
+const IGNORED_ERRORS = /^(Failed to load resource|WebSocket connection to)/;
 
-// Chromium itself reports each refused or cut request, which tests cause on purpose.
-const BROWSER_NOISE = /^(Failed to load resource|WebSocket connection to)/;
+const CONDITIONS_KEY = 'phone1:conditions';
 
-function storedState(origin, member, conditions) {
-  const items = { 'phone1:conditions': JSON.stringify({ permission: 'granted', ...conditions }) };
+function createStorageItems(member, conditions) {
+  const items = { [CONDITIONS_KEY]: JSON.stringify({ permission: 'granted', ...conditions }) };
   if (member) {
-    items['phone1:storage:signedInAs'] = member.id;
-    items['phone1:keychain:tokens'] = JSON.stringify({
-      accessToken: member.accessToken,
-      refreshToken: member.refreshToken,
-    });
+    const { id, accessToken, refreshToken } = member;
+    items['phone1:storage:signedInAs'] = id;
+    items['phone1:keychain:tokens'] = JSON.stringify({ accessToken, refreshToken });
   }
+  return items;
+}
+
+function createPageHelpers(page) {
+  const createRoleLocator = (role) => (name) => page.getByRole(role, { name, exact: true });
   return {
-    cookies: [],
-    origins: [{ origin, localStorage: Object.entries(items).map(([name, value]) => ({ name, value })) }],
+    button: createRoleLocator('button'),
+    field: createRoleLocator('textbox'),
+    toggle: createRoleLocator('switch'),
+    heading: createRoleLocator('heading'),
+    /** Locates text on the focused screen. The screens below it are still in the page. */
+    text: (text) => page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true }),
+    openTab: (name) => page.getByRole('tablist', { name: 'Main' }).getByRole('tab', { name }).click(),
+    inspect: (name) => inspect(page, name),
+    changeConditions: (conditions) =>
+      page.evaluate(
+        ([key, changes]) => {
+          localStorage.setItem(key, JSON.stringify({ ...JSON.parse(localStorage.getItem(key)), ...changes }));
+          dispatchEvent(new StorageEvent('storage', { key }));
+        },
+        [CONDITIONS_KEY, conditions],
+      ),
   };
 }
 
 /**
- * Opens the app as one phone, with its own storage and signal. Gives its Playwright page, with helpers added.
- * @param {object} [member] From `server.signUp()`. With none, the phone starts signed out.
- * @param {{ link?: string, position?: object, permission?: string, hasFix?: boolean, context?: object }} [options]
- *   A link that starts the app, the simulated phone's conditions, and Playwright's context options.
- * @param {boolean} [options.streets] Renders the street layer under the map's markers, which takes seconds.
+ * Returns a Playwright page that acts as one phone, with helpers added. API traffic goes through its `signal` proxy,
+ * which a test can cut. The app's files come through `assetProxy`, so the page keeps its origin from server to server.
  */
-export async function openPhone(browser, server, member, options = {}) {
-  const { link, streets = false, context: contextOptions, ...conditions } = options;
-  const signal = await openSignal(server.url);
+export async function createPhone(browser, contextOptions) {
+  const [signal, assetProxy] = await Promise.all([startProxy(), startProxy()]);
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'America/Chicago',
     reducedMotion: 'reduce',
-    storageState: storedState(server.url, member, conditions),
     ...contextOptions,
   });
   context.setDefaultTimeout(30_000);
-  context.on('close', signal.close);
+  context.on('close', signal.close).on('close', assetProxy.close);
 
   const page = await context.newPage();
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.stack));
-  page.on(
-    'console',
-    (message) => message.type() === 'error' && !BROWSER_NOISE.test(message.text()) && errors.push(message.text()),
-  );
-  const query = { framed: '', api: signal.url, streets: streets ? 'on' : 'off', ...(link && { link }) };
-  await page.goto(`${server.url}/?${new URLSearchParams(query)}`);
-
-  const byRole = (role) => (name) => page.getByRole(role, { name, exact: true });
-
-  return Object.assign(page, {
-    signal,
-    errors,
-    button: byRole('button'),
-    field: byRole('textbox'),
-    toggle: byRole('switch'),
-    heading: byRole('heading'),
-    /** Text on the screen in front. Screens behind it are still in the page. */
-    text: (text) => page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true }),
-    openTab: (name) => page.getByRole('tablist', { name: 'Main' }).getByRole('tab', { name }).click(),
-    inspect: (name) => inspect(page, name),
-    changeConditions: (change) =>
-      page.evaluate((changed) => {
-        const key = 'phone1:conditions';
-        localStorage.setItem(key, JSON.stringify({ ...JSON.parse(localStorage.getItem(key)), ...changed }));
-        dispatchEvent(new StorageEvent('storage', { key }));
-      }, change),
+  page.on('console', (message) => {
+    if (message.type() === 'error' && !IGNORED_ERRORS.test(message.text())) errors.push(message.text());
   });
+  return Object.assign(page, { signal, assetProxy, errors, ...createPageHelpers(page) });
+}
+
+/**
+ * Starts the app on `phone` as a fresh install that uses `server`.
+ * @param {object} [member] From `server.signUp()`. Without one, the app starts signed out.
+ * @param {{ link?: string, position?: object, permission?: string, hasFix?: boolean }} [options] A link that starts the
+ *   app, and the simulated phone's conditions.
+ * @param {boolean} [options.streets] Renders the street layer under the map's markers, which takes seconds.
+ */
+export async function launchApp(phone, server, member, { link, streets = false, ...conditions } = {}) {
+  phone.signal.setTarget(server.url);
+  phone.assetProxy.setTarget(server.url);
+
+  await phone.goto(`${phone.assetProxy.url}/health`);
+  await phone.evaluate(
+    (items) => {
+      localStorage.clear();
+      Object.assign(localStorage, items);
+    },
+    createStorageItems(member, conditions),
+  );
+
+  const query = { framed: '', api: phone.signal.url, streets: streets ? 'on' : 'off', ...(link && { link }) };
+  await phone.goto(`${phone.assetProxy.url}/?${new URLSearchParams(query)}`);
+}
+
+/** Returns a new phone that runs the app. Takes the options of `launchApp`, and Playwright's as `context`. */
+export async function openPhone(browser, server, member, { context, ...options } = {}) {
+  const phone = await createPhone(browser, context);
+  await launchApp(phone, server, member, options);
+  return phone;
 }

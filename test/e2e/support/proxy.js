@@ -1,42 +1,47 @@
 import { once } from 'node:events';
 import net from 'node:net';
 
-/** A proxy between one phone and the server, so that a test can take that phone's signal away. */
-export async function openSignal(serverUrl) {
-  const connections = new Set();
-  let state = 'up';
+/** Starts a TCP proxy on loopback. It refuses connections until `setTarget` is called. */
+export async function startProxy() {
+  const sockets = new Set();
+  let state = 'down';
+  let targetPort;
 
-  function keep(socket, peer) {
-    connections.add(socket);
-    socket.on('error', () => socket.destroy());
-    socket.on('close', () => {
-      connections.delete(socket);
-      peer.end();
+  function forwardData(source, destination) {
+    sockets.add(source);
+    source.on('error', () => source.destroy());
+    source.on('close', () => {
+      sockets.delete(source);
+      destination.end();
     });
-    socket.on('data', (bytes) => state === 'up' && peer.write(bytes));
+    source.on('data', (bytes) => state === 'up' && destination.write(bytes));
   }
 
-  const proxy = net.createServer({ noDelay: true }, (phone) => {
-    if (state === 'down') return phone.destroy();
-    const server = net.connect({ host: '127.0.0.1', port: new URL(serverUrl).port, noDelay: true });
-    keep(phone, server);
-    return keep(server, phone);
+  const proxy = net.createServer({ noDelay: true }, (client) => {
+    if (state === 'down') return client.destroy();
+    const upstream = net.connect({ host: '127.0.0.1', port: targetPort, noDelay: true });
+    forwardData(client, upstream);
+    return forwardData(upstream, client);
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
 
-  function reset(next) {
-    state = next;
-    connections.forEach((socket) => socket.destroy());
+  function resetConnections(nextState) {
+    state = nextState;
+    sockets.forEach((socket) => socket.destroy());
   }
 
   return {
     url: `http://localhost:${proxy.address().port}`,
-    drop: () => reset('down'),
-    /** Connections stay open, and nothing gets through. */
+    setTarget(url) {
+      targetPort = new URL(url).port;
+      resetConnections('up');
+    },
+    drop: () => resetConnections('down'),
+    /** Keeps connections open, and discards their data. */
     hang: () => void (state = 'hung'),
-    restore: () => reset('up'),
+    restore: () => resetConnections('up'),
     close() {
-      reset('down');
+      resetConnections('down');
       proxy.close();
     },
   };
