@@ -13,6 +13,8 @@ import { createLive } from './realtime/createLive.js';
 // Proxies usually reuse an idle connection for 60 s. Closing it sooner, as Node does after 5 s, fails a request in transit.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
 /**
  * Everything that touches the outside, handed in by an entry point.
  * @typedef {object} Surroundings
@@ -62,12 +64,15 @@ export async function createServer(surroundings) {
       await once(httpServer.listen({ port: PORT, host: HOST, backlog: 4096 }), 'listening');
     },
 
-    /** Finishes the requests and jobs in flight, then lets go of everything. */
+    /** Finishes the requests and jobs in flight, then closes every connection. */
     async close() {
-      const hangingUp = setInterval(() => httpServer.closeIdleConnections(), 50);
+      const idleTimer = setInterval(() => httpServer.closeIdleConnections(), 50);
+      // A connection that has never sent a request does not count as idle.
+      const deadlineTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
       await worker.stop();
       await ctx.live.close();
-      clearInterval(hangingUp);
+      clearInterval(idleTimer);
+      clearTimeout(deadlineTimer);
       await db.close();
     },
   };
