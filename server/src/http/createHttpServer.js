@@ -11,5 +11,7 @@ export function createHttpServer(api, options) {
   class ServerResponse extends http.ServerResponse {}
   api.request = Object.setPrototypeOf(IncomingMessage.prototype, api.request);
   api.response = Object.setPrototypeOf(ServerResponse.prototype, api.response);
+  // `app` must be an own property, because mounting `api` in another app replaces the parents of these prototypes.
+  for (const prototype of [api.request, api.response]) Object.defineProperty(prototype, 'app', { value: api });
   return http.createServer({ ...options, IncomingMessage, ServerResponse });
 }
