@@ -30,6 +30,7 @@ module.exports = {
       '<rootDir>/{hooks,services/device}/__tests__/*.test.js',
     ]),
   ],
-  maxWorkers: 2,
-  testTimeout: 60_000,
+  // With a cold cache, Babel takes most of the time, and parallel workers would each compile the same files.
+  maxWorkers: 1,
+  testTimeout: 180_000,
 };
