@@ -5,7 +5,7 @@ import { DEMO_LOGINS } from '@pinfolk/dev-server/demo/logins';
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
 import { launchOptions } from '../test/e2e/support/chromium.js';
-import exportApp, { APP_FOLDER } from '../test/e2e/support/exportApp.js';
+import exportApp, { APP_DIRECTORY } from '../test/e2e/support/exportApp.js';
 import { openPhone } from '../test/e2e/support/phone.js';
 import { signIn, startTestServer } from '../test/support/server.js';
 
@@ -97,7 +97,7 @@ async function writeStrip(screenshots) {
 
 await exportApp();
 const browser = await chromium.launch(launchOptions());
-const server = await startTestServer({ appFolder: APP_FOLDER, populate: openDemoTown });
+const server = await startTestServer({ appDirectory: APP_DIRECTORY, populate: openDemoTown });
 try {
   const screenshots = [];
   for (const screen of SCREENS) screenshots.push(await captureScreen(browser, server, screen));

@@ -42,9 +42,15 @@ function devSettings(environment) {
  * @param {import('pino').Logger} [options.log]
  * @param {(message: object) => void} [options.onSend] Hears each mail and SMS.
  * @param {(ctx: object) => Promise<() => unknown>} [options.populate] Runs before listening, and gives its own undoing.
- * @param {string} [options.appFolder] An export of the browser entry, to serve at `/`.
+ * @param {string} [options.appDirectory] An export of the browser entry, to serve at `/`.
  */
-export async function startDevServer({ environment, log = createLog(undefined, 'warn'), onSend, populate, appFolder }) {
+export async function startDevServer({
+  environment,
+  log = createLog(undefined, 'warn'),
+  onSend,
+  populate,
+  appDirectory,
+}) {
   const settings = devSettings(environment);
   await ensureDatabase(settings.DATABASE_URL);
   const db = openDatabase(settings.DATABASE_URL);
@@ -67,7 +73,7 @@ export async function startDevServer({ environment, log = createLog(undefined, '
     .use(cors({ exposedHeaders: '*', maxAge: 7200 }))
     .use(paypal.approvalRouter)
     .use('/dev', devRoutes(server.ctx, inbox));
-  if (appFolder) front.use(express.static(appFolder));
+  if (appDirectory) front.use(express.static(appDirectory));
   await server.listen(front.use(server.api));
 
   return {

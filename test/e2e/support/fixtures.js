@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { startTestServer } from '../../support/server.js';
-import { APP_FOLDER } from './exportApp.js';
+import { APP_DIRECTORY } from './exportApp.js';
 import { launchApp } from './phone.js';
 import { createPhonePool } from './phonePool.js';
 
@@ -13,7 +13,7 @@ export const test = base.extend({
 
   /** Each test has a server and a database of its own, so it may move the clock, and its map holds only its people. */
   server: async ({ serverOptions }, provide) => {
-    const server = await startTestServer({ appFolder: APP_FOLDER, ...serverOptions });
+    const server = await startTestServer({ appDirectory: APP_DIRECTORY, ...serverOptions });
     await provide(server);
     await server.close();
   },
