@@ -1,8 +1,8 @@
 import express from 'express';
 
 /**
- * Wraps every API call, to inject latency or failures. `perform` runs the real operation.
- * @typedef {(call: import('./operations.js').Call, perform: () => Promise<import('./resources.js').Reply>) =>
+ * Wraps every API call, to inject latency or failures. `runOperation` runs the real operation.
+ * @typedef {(call: import('./operations.js').Call, runOperation: () => Promise<import('./resources.js').Reply>) =>
  *   Promise<import('./resources.js').Reply>} Interceptor
  */
 
@@ -52,8 +52,9 @@ export function createApiRouter(operations, intercept) {
         requestId: request.get('paypal-request-id'),
         body: request.body,
       };
-      const perform = async () => (call.clientId ? operations[operation](call) : createAuthErrorReply('invalid_token'));
-      const reply = await intercept(call, perform);
+      const runOperation = async () =>
+        call.clientId ? operations[operation](call) : createAuthErrorReply('invalid_token');
+      const reply = await intercept(call, runOperation);
       response.status(reply.status).json(reply.body);
     });
   }

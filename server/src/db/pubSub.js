@@ -19,7 +19,7 @@ export async function openPubSub({ settings, log }, { onMessage, onReconnect }) 
   let client;
   let isClosed = false;
 
-  async function connect() {
+  async function openConnection() {
     const newClient = new pg.Client({
       connectionString: settings.DATABASE_URL,
       connectionTimeoutMillis: 5000,
@@ -35,15 +35,15 @@ export async function openPubSub({ settings, log }, { onMessage, onReconnect }) 
       else onMessage(Buffer.from(chunks.splice(0).join(''), 'base64'));
     });
     await newClient.query(`listen ${CHANNEL}`);
-    client = newClient.once('end', reconnect);
+    client = newClient.once('end', reopenConnection);
   }
 
-  async function reconnect() {
+  async function reopenConnection() {
     await sleep(RECONNECT_DELAY_MS, undefined, { ref: false });
-    if (!isClosed) await connect().then(onReconnect, reconnect);
+    if (!isClosed) await openConnection().then(onReconnect, reopenConnection);
   }
 
-  await connect();
+  await openConnection();
 
   return {
     /** Retries until `message` is sent or the connection is closed. Await each call before making the next. */
