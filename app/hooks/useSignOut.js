@@ -1,8 +1,6 @@
 import { useDialog } from '../components/contexts/DialogContext';
 import { useSession } from '../components/contexts/SessionContext';
 import { formatCount } from '../utils/format';
-import { useOnline } from './useConnection';
-import { useEditProfile } from './useMe';
 import { useQuietPlaces } from './useQuietPlaces';
 import { useWaitingScans } from './useWaitingScans';
 
@@ -20,27 +18,18 @@ const getWaitingScansQuestion = (scanCount) => ({
   destructive: true,
 });
 
-const getQuietPlacesWarning = (canEditProfile) =>
-  canEditProfile
-    ? 'This phone forgets your quiet places, so we switch off “Visible on map”.'
-    : 'This phone forgets your quiet places. If you are visible, you will appear in them when you next sign in.';
+const QUIET_PLACES_WARNING = 'This phone forgets your quiet places, so you will be hidden when you next sign in.';
 
 /** Returns a function that asks for confirmation, naming what the phone would lose, and then signs out. */
-export function useSignOut({ isSuspended }) {
+export function useSignOut() {
   const session = useSession();
   const { confirm } = useDialog();
-  const editProfile = useEditProfile();
   const waitingScanCount = useWaitingScans();
   const hasQuietPlaces = useQuietPlaces().quietPlaces?.length > 0;
-  const canEditProfile = useOnline() && !isSuspended;
 
   return async () => {
     const question = waitingScanCount > 0 ? getWaitingScansQuestion(waitingScanCount) : DEFAULT_QUESTION;
-    const paragraphs = hasQuietPlaces ? [question.message, getQuietPlacesWarning(canEditProfile)] : [question.message];
-    if (!(await confirm({ ...question, message: paragraphs.join('\n\n') }))) return;
-
-    // Otherwise the next sign-in would publish a position inside a quiet place that the phone no longer knows.
-    if (hasQuietPlaces && canEditProfile) await editProfile({ onMap: false });
-    await session.signOut();
+    const paragraphs = hasQuietPlaces ? [question.message, QUIET_PLACES_WARNING] : [question.message];
+    if (await confirm({ ...question, message: paragraphs.join('\n\n') })) await session.signOut();
   };
 }

@@ -40,5 +40,6 @@ export const profileSchema = z
     broadcastLinks: flag,
     broadcastHours: timer,
     roughPosition: flag,
+    hideOnSignIn: flag,
   })
   .partial();

@@ -5,6 +5,7 @@ import { buyTickets } from '../support/orders.js';
 import { signUpNearby } from '../support/presence.js';
 import { assertAbsent } from '../support/privacy.js';
 import { createSale } from '../support/sales.js';
+import { signIn } from '../support/server.js';
 import { allowCamera } from './support/camera.js';
 import { confirmDialog } from './support/chat.js';
 import { enterCode, openOrganiserScanner } from './support/door.js';
@@ -115,25 +116,18 @@ test('signing out warns while offline scans are waiting', async ({ server, openP
   await phone.inspect('sign-out-waiting-scans');
 });
 
-test('signing out with quiet places switches off the map, since the phone forgets them', async ({
-  server,
-  openPhone,
-}) => {
+test('a member who saved a quiet place is hidden after signing in on another phone', async ({ server, openPhone }) => {
   const member = await signUpNearby(server);
   const phone = await openPhone(member);
-  await phone.evaluate(
-    ([key, value]) => localStorage.setItem(key, value),
-    [`phone1:storage:account:${member.id}:quietPlaces`, JSON.stringify([{ name: 'Home', lat: 41.95, lng: -87.7 }])],
-  );
-  await phone.reload();
-  await openSettings(phone);
+  await phone.openTab('Me');
+  await tapRow(phone, 'Quiet places');
+  await phone.button('Add a quiet place').click();
+  await phone.button('Save quiet place').click();
+  await expect(phone.text('You are here now')).toBeVisible();
 
-  await tapRow(phone, 'Sign out');
-  await expect(phone.text('forgets your quiet places')).toBeVisible();
-  await confirmDialog(phone, 'Sign out');
+  const secondSession = await signIn(server.url, member.email);
 
-  await expect(phone.field('Email address')).toBeVisible();
-  expect((await server.ctx.models.Member.findByPk(member.id)).onMap).toBe(false);
+  expect((await secondSession.get('/me')).onMap).toBe(false);
 });
 
 test("after A signs out, B offline on that phone has none of A's chats, pins, tickets or attendees", async ({

@@ -10,6 +10,7 @@ import { ZOOM } from '../../components/map/camera';
 import { PinDropMap } from '../../components/map/PinDropMap';
 import { Body, Footer, Screen } from '../../components/Screen';
 import { corner, space } from '../../constants/theme';
+import { useEditProfile } from '../../hooks/useMe';
 import { useQuietPlaces } from '../../hooks/useQuietPlaces';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { closeScreen } from '../../utils/closeScreen';
@@ -21,11 +22,14 @@ const quietPlaceSchema = z.object({ name: text(30, 'Give this place a name') });
 // There is no address search here, because the query would send the address to the server.
 function QuietPlaceForm({ initialPosition, onSaved }) {
   const { quietPlaces, addQuietPlace } = useQuietPlaces();
+  const editProfile = useEditProfile();
   const [position, setPosition] = useState(initialPosition);
   const unusedName = SUGGESTED_NAMES.find((name) => !quietPlaces.some((quietPlace) => quietPlace.name === name));
   const form = useSchemaForm(quietPlaceSchema, { name: unusedName ?? '' });
 
   const saveQuietPlace = form.submit(async ({ name }) => {
+    // A new sign-in has no quiet places, so it must not start visible.
+    await editProfile({ hideOnSignIn: true });
     await addQuietPlace(name, position);
     onSaved();
   });
@@ -35,7 +39,7 @@ function QuietPlaceForm({ initialPosition, onSaved }) {
       <PinDropMap initial={initialPosition} zoom={ZOOM.district} onChange={setPosition} style={styles.map} />
       <Footer style={styles.footer}>
         <TextField control={form.control} name="name" label="Name" enterKeyHint="done" />
-        <Button label="Save quiet place" onPress={saveQuietPlace} />
+        <Button sends label="Save quiet place" onPress={saveQuietPlace} />
       </Footer>
     </>
   );

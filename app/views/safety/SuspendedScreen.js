@@ -54,7 +54,7 @@ export function SuspendedScreen({ navigation }) {
             onPress={() => navigation.navigate('SuspendedTickets')}
           />
         </RowsCard>
-        <AccountSection isSuspended />
+        <AccountSection />
       </Body>
     </Screen>
   );

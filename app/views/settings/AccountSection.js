@@ -5,11 +5,11 @@ import { Section } from '../../components/Section';
 import { useExportData } from '../../hooks/useAccountData';
 import { useSignOut } from '../../hooks/useSignOut';
 
-/** @param {{ contact?: string, isSuspended?: boolean }} props `contact` is the account's email address or number. */
-export function AccountSection({ contact, isSuspended }) {
+/** @param {{ contact?: string }} props `contact` is the account's email address or number. */
+export function AccountSection({ contact }) {
   const navigation = useNavigation();
   const exportData = useExportData();
-  const signOut = useSignOut({ isSuspended });
+  const signOut = useSignOut();
 
   return (
     <Section title="Account">

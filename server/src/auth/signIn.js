@@ -3,6 +3,7 @@ import { invalid, upstreamDown } from '../errors.js';
 import { contactOf, sendToContact } from '../members/contact.js';
 import { runMemberHooks } from '../members/memberHooks.js';
 import { findOrCreateMember, readMe } from '../members/members.js';
+import { applyProfileChange } from '../profile/profile.js';
 import { CODE_MINUTES, issueCode, redeemCode } from './codes.js';
 import { startSession } from './sessions.js';
 
@@ -49,6 +50,10 @@ export async function signIn(ctx, { code, ...recipient }, network) {
     const { memberId, isNew } = await findOrCreateMember(ctx, recipient, transaction);
     if (isNew) await runMemberHooks(ctx, 'onSignUp', memberId, transaction);
     const tokens = await startSession(ctx, memberId, transaction);
-    return { ...tokens, isNew, user: await readMe(ctx, memberId, transaction) };
+    let user = await readMe(ctx, memberId, transaction);
+    if (user.hideOnSignIn) {
+      user = await applyProfileChange(ctx, memberId, { onMap: false }, transaction);
+    }
+    return { ...tokens, isNew, user };
   });
 }

@@ -19,6 +19,7 @@ export function defineModels(sequelize) {
     broadcastLinks: BOOLEAN,
     broadcastUntil: DATE,
     roughPosition: BOOLEAN,
+    hideOnSignIn: BOOLEAN,
     earlyUser: BOOLEAN,
     moderator: BOOLEAN,
     suspendedAt: DATE,

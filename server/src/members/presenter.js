@@ -29,6 +29,7 @@ export function presentMe(ctx, member) {
     broadcastLinks,
     broadcastUntil: broadcastLinks ? member.broadcastUntil : null,
     roughPosition: member.roughPosition,
+    hideOnSignIn: member.hideOnSignIn,
     earlyUser: member.earlyUser,
     moderator: member.moderator,
     suspended: Boolean(member.suspendedAt),

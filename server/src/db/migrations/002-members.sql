@@ -13,6 +13,7 @@ create table members (
   broadcast_links boolean not null default false,
   broadcast_until timestamptz,
   rough_position boolean not null default false,
+  hide_on_sign_in boolean not null default false,
   early_user boolean not null default false,
   moderator boolean not null default false,
   suspended_at timestamptz,
