@@ -27,9 +27,12 @@ async function saveScreenshots(page, directory, name) {
   );
 }
 
-async function findViolations(page) {
+async function findSeriousViolations(page) {
   if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(AXE_SOURCE);
-  return page.evaluate(async () => (await globalThis.axe.run({ reporter: 'no-passes', preload: false })).violations);
+  const { violations } = await page.evaluate(() => globalThis.axe.run({ reporter: 'no-passes', preload: false }));
+  return violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
 /**
@@ -38,8 +41,6 @@ async function findViolations(page) {
  */
 export async function inspect(page, name) {
   if (process.env.SCREENSHOTS) await saveScreenshots(page, process.env.SCREENSHOTS, name);
-  const serious = (await findViolations(page))
-    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`));
-  expect.soft(serious, `Accessibility of ${name}`).toEqual([]);
+  // Polled, because text that is fading in or out has too little contrast for a moment.
+  await expect.poll(() => findSeriousViolations(page), `Accessibility of ${name}`).toEqual([]);
 }
