@@ -25,9 +25,15 @@ function SignedOut() {
 function SignedIn({ account, incomingLink }) {
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => persistOptionsFor(account));
+  // Writes are throttled, so a restored query can be recent and still lack the last change before the app was killed.
+  const markRestoredQueriesStale = () => queryClient.invalidateQueries({ refetchType: 'none' });
 
   return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistOptions}
+      onSuccess={markRestoredQueriesStale}
+    >
       <RealtimeProvider>
         <DialogProvider>
           <MemberNavigator isNew={account.isNew} incomingLink={incomingLink} />
